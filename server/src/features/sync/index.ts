@@ -1,0 +1,2 @@
+export { insertInitialSettings, pushMutations } from './pushService';
+export { syncRoutes } from './routes';

@@ -1,0 +1,6 @@
+export * from './FormTextField';
+export * from './inputSchemas';
+export * from './pickEditedFields';
+export * from './translateIssue';
+export * from './useDiscardGuard';
+export * from './useZodForm';

@@ -1,0 +1,32 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../navigation';
+import { useConfirmation } from '../ui';
+
+/** Asks before the screen closes with unsaved input. Call the returned function after a successful save. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
+  const isReleasedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const canLeave =
+      isReleasedRef.current ||
+      (await requestConfirmation({
+        title: t('common.discardPrompt.title'),
+        message: t('common.discardPrompt.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.discardPrompt.cancel'),
+        isDestructive: true,
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function releaseGuard() {
+    isReleasedRef.current = true;
+  };
+}

@@ -1,0 +1,3 @@
+import type { analytics as source } from '../en/analytics';
+
+export const analytics: typeof source = {};

@@ -1,0 +1,3 @@
+import type { assistant as source } from '../en/assistant';
+
+export const assistant: typeof source = {};

@@ -1,0 +1,3 @@
+import type { billing as source } from '../en/billing';
+
+export const billing: typeof source = {};

@@ -1,0 +1,3 @@
+import type { contacts as source } from '../en/contacts';
+
+export const contacts: typeof source = {};

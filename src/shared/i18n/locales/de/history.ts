@@ -1,0 +1,3 @@
+import type { history as source } from '../en/history';
+
+export const history: typeof source = {};

@@ -1,0 +1,3 @@
+import type { nextStep as source } from '../en/nextStep';
+
+export const nextStep: typeof source = {};

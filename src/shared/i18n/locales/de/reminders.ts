@@ -1,0 +1,3 @@
+import type { reminders as source } from '../en/reminders';
+
+export const reminders: typeof source = {};

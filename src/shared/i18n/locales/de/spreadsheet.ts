@@ -1,0 +1,3 @@
+import type { spreadsheet as source } from '../en/spreadsheet';
+
+export const spreadsheet: typeof source = {};

@@ -1,0 +1,3 @@
+import type { templates as source } from '../en/templates';
+
+export const templates: typeof source = {};

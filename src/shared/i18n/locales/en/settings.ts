@@ -1,0 +1,15 @@
+export const settings = {
+  title: 'Settings',
+  general: 'General',
+  displayName: 'Your name',
+  displayNameHint: 'It signs the messages that you send from templates.',
+  addDisplayName: 'Add your name',
+  language: 'Language',
+  deviceLanguage: 'Same as the device',
+  languages: { en: 'English', de: 'Deutsch' },
+  appearance: 'Appearance',
+  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  importExport: 'Import and export',
+  terms: 'Terms',
+  privacy: 'Privacy',
+};

@@ -1,0 +1,5 @@
+import type { AppleAuth } from '../../ports';
+
+export function createNativeAppleAuth(): AppleAuth {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingService } from '../../ports';
+
+export function createNativeBillingService(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeepLinks } from '../../ports';
+
+export function createNativeDeepLinks(): DeepLinks {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ExternalApps } from '../../ports';
+
+export function createNativeExternalApps(): ExternalApps {
+  return {};
+}

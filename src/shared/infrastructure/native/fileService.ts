@@ -1,0 +1,5 @@
+import type { FileService } from '../../ports';
+
+export function createNativeFileService(): FileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from '../../ports';
+
+export function createNativeNotifier(): Notifier {
+  return { cancelAll: async () => {} };
+}

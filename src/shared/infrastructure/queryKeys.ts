@@ -1,0 +1,6 @@
+export const queryKeys = {
+  account: (userId: string) => ['account', userId],
+  assistantProvider: ['assistantProvider'],
+  notificationPermission: ['notificationPermission'],
+  storeProduct: ['storeProduct'],
+};

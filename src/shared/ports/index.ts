@@ -1,0 +1,9 @@
+export type * from './appleAuth';
+export type * from './billingService';
+export type * from './deepLinks';
+export type * from './device';
+export type * from './externalApps';
+export type * from './fileService';
+export type * from './notifier';
+export type * from './services';
+export type * from './webPage';

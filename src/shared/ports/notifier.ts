@@ -1,0 +1,3 @@
+export interface Notifier {
+  cancelAll(): Promise<void>;
+}

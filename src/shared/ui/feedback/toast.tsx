@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { LinkButton } from '../controls/LinkButton';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/ThemeProvider';
+
+const VISIBILITY_MS = 3000;
+const LONG_VISIBILITY_MS = 6000;
+/** Clears the tab bar and a ScreenFooter. */
+const BOTTOM_OFFSET = 84;
+
+interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(options: ToastOptions): void {
+  Toast.show({
+    type: 'themed',
+    props: options,
+    visibilityTime:
+      options.action || options.isError ? LONG_VISIBILITY_MS : VISIBILITY_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+function ToastCard({ message, isError, action }: ToastOptions) {
+  const { colors } = useTheme();
+  return (
+    <View className="w-full px-5">
+      <View
+        className="min-h-12 flex-row items-center gap-3 rounded-2xl border border-border bg-card px-3.5"
+        style={{ boxShadow: `0 8px 24px -8px ${colors.backdrop}` }}
+      >
+        <Icon
+          icon={isError ? CircleAlert : CircleCheck}
+          color={isError ? 'warning' : 'success'}
+        />
+        <Text variant="label" className="flex-1 py-3">
+          {message}
+        </Text>
+        {action && (
+          <LinkButton
+            label={action.label}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  themed: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  const host = (
+    <Toast
+      config={TOAST_CONFIG}
+      type="themed"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
+  // iOS presents modals above the root view.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {host}
+    </FullWindowOverlay>
+  ) : (
+    host
+  );
+}

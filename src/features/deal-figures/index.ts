@@ -1,0 +1,5 @@
+import type { Property } from '@giebel/core';
+import type { ComponentType } from 'react';
+export { dealFigureRoutes } from './routes';
+export const DealFiguresPanel: ComponentType<{ property: Property }> = () =>
+  null;

@@ -1,0 +1,3 @@
+import type { ComponentType } from 'react';
+export { listingImportRoutes } from './routes';
+export const ImportLinkHandler: ComponentType = () => null;

@@ -1,0 +1,3 @@
+export { PropertyCard } from './components/PropertyCard';
+export { pipelineRoutes } from './routes';
+export { PipelineScreen } from './screens/PipelineScreen';

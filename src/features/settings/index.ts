@@ -1,0 +1,2 @@
+export { LanguageSynchronizer } from './components/LanguageSynchronizer';
+export { settingsRoutes } from './routes';

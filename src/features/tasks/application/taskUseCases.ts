@@ -1,0 +1,54 @@
+import type { RecordWrite, TaskFields, UpdateFields } from '@giebel/core';
+import { v4 as createUuid } from 'uuid';
+import type { UseCaseContext } from '../../../shared/context';
+
+export type NewTask = Omit<TaskFields, 'done' | 'doneAt'>;
+
+/** For a caller that commits the task together with other writes. */
+export function buildTaskCreate(input: NewTask): RecordWrite {
+  return {
+    entity: 'task',
+    operation: 'create',
+    recordId: createUuid(),
+    fields: { ...input, done: false, doneAt: null },
+  };
+}
+
+export function createTask(
+  { store }: UseCaseContext,
+  input: NewTask,
+): Promise<void> {
+  return store.commitWrites([buildTaskCreate(input)]);
+}
+
+export async function updateTask(
+  { store }: UseCaseContext,
+  taskId: string,
+  fields: UpdateFields<'task'>,
+): Promise<void> {
+  if (Object.keys(fields).length > 0) {
+    await store.commitWrites([
+      { entity: 'task', operation: 'update', recordId: taskId, fields },
+    ]);
+  }
+}
+
+export function setTaskDone(
+  context: UseCaseContext,
+  taskId: string,
+  done: boolean,
+): Promise<void> {
+  return updateTask(context, taskId, {
+    done,
+    doneAt: done ? context.clock.now().toISOString() : null,
+  });
+}
+
+export function deleteTask(
+  { store }: UseCaseContext,
+  taskId: string,
+): Promise<void> {
+  return store.commitWrites([
+    { entity: 'task', operation: 'delete', recordId: taskId },
+  ]);
+}

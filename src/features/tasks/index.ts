@@ -1,0 +1,18 @@
+export {
+  buildTaskCreate,
+  createTask,
+  updateTask,
+  type NewTask,
+} from './application/taskUseCases';
+export { DueDatePicker } from './components/DueDatePicker';
+export { TaskRow } from './components/TaskRow';
+export {
+  getDayBounds,
+  getDueState,
+  selectDueTasks,
+  type DayBounds,
+  type DueState,
+} from './domain/dueState';
+export { formatDueTime, getTaskTitle } from './domain/taskText';
+export { useDueTasks } from './hooks/useDueTasks';
+export { taskRoutes } from './routes';

@@ -1,0 +1,27 @@
+import '@testing-library/react-native';
+import { format } from 'node:util';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const method of ['error', 'warn']) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...values) =>
+        consoleMessages.push(format(...values)),
+      );
+  }
+});
+
+// A warning fails the test that caused it. A test that expects one mocks the console method itself.
+afterEach(() => {
+  expect(consoleMessages.splice(0)).toEqual([]);
+});

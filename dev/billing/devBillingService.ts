@@ -1,0 +1,5 @@
+import type { BillingService } from '../../src/shared/ports';
+
+export function createDevBillingService(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AppleAuth } from '../../../src/shared/ports';
+
+export function createPreviewAppleAuth(): AppleAuth {
+  return {};
+}

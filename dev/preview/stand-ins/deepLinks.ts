@@ -1,0 +1,5 @@
+import type { DeepLinks } from '../../../src/shared/ports';
+
+export function createPreviewDeepLinks(): DeepLinks {
+  return {};
+}

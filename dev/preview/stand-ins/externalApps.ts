@@ -1,0 +1,5 @@
+import type { ExternalApps } from '../../../src/shared/ports';
+
+export function createPreviewExternalApps(): ExternalApps {
+  return {};
+}

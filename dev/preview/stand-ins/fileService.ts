@@ -1,0 +1,5 @@
+import type { FileService } from '../../../src/shared/ports';
+
+export function createPreviewFileService(): FileService {
+  return {};
+}

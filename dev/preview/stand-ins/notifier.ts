@@ -1,0 +1,5 @@
+import type { Notifier } from '../../../src/shared/ports';
+
+export function createPreviewNotifier(): Notifier {
+  return { cancelAll: async () => {} };
+}

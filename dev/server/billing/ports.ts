@@ -1,0 +1,5 @@
+import type { BillingPorts } from '../../../server/src/features/billing';
+
+export function createDevBillingPorts(): BillingPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ListingImportPorts } from '../../../server/src/features/listing-import';
+
+export function createDevListingImportPorts(): ListingImportPorts {
+  return {};
+}

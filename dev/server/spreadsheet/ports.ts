@@ -1,0 +1,5 @@
+import type { SpreadsheetPorts } from '../../../server/src/features/spreadsheet';
+
+export function createDevSpreadsheetPorts(): SpreadsheetPorts {
+  return {};
+}

@@ -12,6 +12,8 @@ jest.mock('react-native-keyboard-controller', () =>
 const consoleMessages = [];
 
 beforeEach(() => {
+  // The app syncs and animates on real timers, so it also renders between two act calls.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   for (const method of ['error', 'warn']) {
     jest
       .spyOn(console, method)

@@ -1,1 +1,3 @@
+export * from './calculateDealFigures';
+export * from './closingCosts';
 export * from './ratios';

@@ -1,5 +1,7 @@
 import type { Property } from '../entities/property';
 
+export const MONTHS_PER_YEAR = 12;
+
 export function getPricePerSqm({
   price,
   areaSqm,
@@ -11,5 +13,7 @@ export function getGrossYieldPercent({
   price,
   monthlyRent,
 }: Pick<Property, 'price' | 'monthlyRent'>): number | null {
-  return price && monthlyRent ? (monthlyRent * 12 * 100) / price : null;
+  return price && monthlyRent
+    ? (monthlyRent * MONTHS_PER_YEAR * 100) / price
+    : null;
 }

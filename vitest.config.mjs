@@ -11,6 +11,8 @@ export default defineConfig({
         test: {
           name: 'node',
           include: ['{packages,server,dev,test/system}/**/*.test.ts'],
+          // Worker threads inherit this, and load their TypeScript entry with it.
+          execArgv: ['--import', 'tsx'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -8,7 +8,6 @@ import { createDevAssistantPorts } from './assistant/ports';
 import { createDevBillingPorts } from './billing/ports';
 import { createDevIdentityPorts } from './identity/ports';
 import { createDevListingImportPorts } from './listing-import/ports';
-import { createDevSpreadsheetPorts } from './spreadsheet/ports';
 
 export function createDevServer(
   database: Database,
@@ -24,7 +23,6 @@ export function createDevServer(
     ...createDevBillingPorts(),
     ...createDevIdentityPorts(),
     ...createDevListingImportPorts(),
-    ...createDevSpreadsheetPorts(),
     ...overrides,
   });
   // Only the browser preview needs CORS.

@@ -12,10 +12,7 @@ import {
   listingImportRoutes,
   type ListingImportPorts,
 } from './features/listing-import';
-import {
-  spreadsheetRoutes,
-  type SpreadsheetPorts,
-} from './features/spreadsheet';
+import { spreadsheetRoutes } from './features/spreadsheet';
 import { syncRoutes } from './features/sync';
 import { handleError } from './http/handleError';
 import { HttpError } from './http/HttpError';
@@ -28,8 +25,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 export type ServerPorts = AssistantPorts &
   BillingPorts &
   IdentityPorts &
-  ListingImportPorts &
-  SpreadsheetPorts;
+  ListingImportPorts;
 
 export type ServerDependencies = ServerPorts & {
   database: Database;

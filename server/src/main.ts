@@ -13,7 +13,6 @@ import { createAssistantPorts } from './features/assistant';
 import { createBillingPorts } from './features/billing';
 import { createIdentityPorts } from './features/identity';
 import { createListingImportPorts } from './features/listing-import';
-import { createSpreadsheetPorts } from './features/spreadsheet';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimiter';
 
 const SHUTDOWN_TIMEOUT_MS = 60_000;
@@ -34,7 +33,6 @@ async function startServer(environment: Environment): Promise<void> {
     ...createBillingPorts(environment),
     ...createIdentityPorts(environment),
     ...createListingImportPorts(),
-    ...createSpreadsheetPorts(),
   });
 
   await migrateDatabase(database, MIGRATIONS_DIRECTORY);

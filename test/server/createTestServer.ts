@@ -5,7 +5,6 @@ import { createFakeAssistantPorts } from './fakes/assistantPorts';
 import { createFakeBillingPorts } from './fakes/billingPorts';
 import { createFakeIdentityPorts } from './fakes/identityPorts';
 import { createFakeListingImportPorts } from './fakes/listingImportPorts';
-import { createFakeSpreadsheetPorts } from './fakes/spreadsheetPorts';
 import { TEST_RATE_LIMITS } from './testRateLimits';
 
 /** Creates the real server on a temporary database, with a fake clock and recording fakes. */
@@ -28,7 +27,6 @@ export async function createTestServer(
     ...createFakeBillingPorts(),
     ...createFakeIdentityPorts(),
     ...createFakeListingImportPorts(),
-    ...createFakeSpreadsheetPorts(),
   };
   const server = createServer({ ...defaults, ...overrides });
   server.addHook('onClose', dropDatabase);

@@ -2,9 +2,9 @@ import { systemClock } from '@giebel/core';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { subscribeToForeground } from '../../src/shared/infrastructure/native/appState';
 import type { Services } from '../../src/shared/ports';
-import { createDevBillingService } from '../billing/devBillingService';
 import { createDevConfig } from '../config';
 import { createPreviewAppleAuth } from './stand-ins/appleAuth';
+import { createPreviewBillingService } from './stand-ins/billingService';
 import { PreviewDateTimeInput } from './stand-ins/DateTimeInput';
 import { createPreviewDeepLinks } from './stand-ins/deepLinks';
 import {
@@ -29,7 +29,7 @@ export function createPreviewServices(): Services {
     connectivity: previewConnectivity,
     clipboard: previewClipboard,
     notifier: createPreviewNotifier(),
-    billingService: createDevBillingService(),
+    billingService: createPreviewBillingService(),
     appleAuth: createPreviewAppleAuth(),
     externalApps: createPreviewExternalApps(),
     fileService: createPreviewFileService(),

@@ -1,5 +1,61 @@
-import type { BillingService } from '../../src/shared/ports';
+import type { PurchaseProof } from '@giebel/core';
+import type {
+  BillingService,
+  PurchaseResult,
+  StorePlan,
+} from '../../src/shared/ports';
+
+const PROOF: PurchaseProof = { store: 'appStore', token: 'signed-transaction' };
 
 export function createFakeBillingService() {
-  return {} satisfies BillingService;
+  const listeners = new Set<() => void>();
+  const purchaseRequests: { productId: string; accountId: string }[] = [];
+  const finishedProductIds: string[] = [];
+  let storePlan: StorePlan = { plan: 'free' };
+  let status: PurchaseResult['status'] = 'purchased';
+  let isReachable = true;
+
+  async function respond<Result>(result: Result): Promise<Result> {
+    if (!isReachable) {
+      throw new Error('The fake store is unreachable');
+    }
+    return result;
+  }
+
+  const billingService: BillingService = {
+    store: PROOF.store,
+    getProduct: () => respond({ displayPrice: '€9.99' }),
+    getPlan: () => respond(storePlan),
+    restore: () => respond(storePlan),
+    purchase(productId, accountId) {
+      purchaseRequests.push({ productId, accountId });
+      if (status !== 'purchased') {
+        return respond({ status });
+      }
+      storePlan = { plan: 'premium', proof: PROOF };
+      return respond({ status, proof: PROOF });
+    },
+    finishPurchases: async productId => void finishedProductIds.push(productId),
+    subscribeToPurchases(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+
+  return {
+    ...billingService,
+    purchaseRequests,
+    finishedProductIds,
+    setPurchaseStatus(newStatus: PurchaseResult['status']) {
+      status = newStatus;
+    },
+    setReachable(isNowReachable: boolean) {
+      isReachable = isNowReachable;
+    },
+    /** Simulates a purchase outside the app, without an event. */
+    addSubscription() {
+      storePlan = { plan: 'premium', proof: PROOF };
+    },
+    emitPurchasesChanged: () => listeners.forEach(listener => listener()),
+  };
 }

@@ -1,5 +1,4 @@
-import type { ComponentType } from 'react';
-export { billingRoutes } from './routes';
-export const PurchaseObserver: ComponentType = () => null;
-export const SubscriptionSettingsRow: ComponentType = () => null;
+export { PurchaseObserver } from './components/PurchaseObserver';
+export { SubscriptionSettingsRow } from './components/SubscriptionSettingsRow';
 export { usePaywall } from './hooks/usePaywall';
+export { billingRoutes } from './routes';

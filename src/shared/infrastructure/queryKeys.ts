@@ -3,4 +3,5 @@ export const queryKeys = {
   assistantProvider: ['assistantProvider'],
   notificationPermission: ['notificationPermission'],
   storeProduct: ['storeProduct'],
+  subscription: ['subscription'],
 };

@@ -2,9 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useUserSession } from '../../../shared/context';
 import { useAppNavigation } from '../../../shared/navigation';
-
-export type PaywallLimit =
-  'properties' | 'assistant' | 'history' | 'templates' | 'analytics';
+import type { PaywallLimit } from '../domain/paywallLimits';
 
 /** Returns a function that opens the paywall, and calls onUpgraded if the user returns with premium. */
 export function usePaywall(): (
@@ -27,6 +25,9 @@ export function usePaywall(): (
 
   return (limit, onUpgraded) => {
     onUpgradedRef.current = onUpgraded;
-    navigation.navigate('Paywall', { limit });
+    navigation.navigate('Paywall', {
+      limit,
+      hasBlockedAction: onUpgraded !== undefined,
+    });
   };
 }

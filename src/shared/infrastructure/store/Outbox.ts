@@ -64,10 +64,23 @@ export class Outbox {
     );
   }
 
-  /** Returns the applied entries, and those that an applied deletion has made pointless. */
+  /** Returns the applied entries, and those that a deletion has made obsolete. */
   listSettledEntries(): OutboxEntry[] {
+    const obsoleteCreates = this.listEntriesByStatus('rejected').filter(
+      ({ mutation }) =>
+        mutation.operation === 'create' &&
+        this.listMutations(mutation.recordId).some(
+          ({ operation }) => operation === 'delete',
+        ),
+    );
     return Array.from(
-      this.collectWithDependents(this.listEntriesByStatus('applied'), 'delete'),
+      new Set([
+        ...this.collectWithDependents(
+          this.listEntriesByStatus('applied'),
+          'delete',
+        ),
+        ...this.collectWithDependents(obsoleteCreates, 'create'),
+      ]),
     );
   }
 

@@ -10,12 +10,7 @@ function applyResult(
       `The push response has no result for mutation ${entry.mutation.id}`,
     );
   }
-  // Deleting a record that the server never accepted has reached its goal.
-  const isApplied =
-    result.status === 'applied' ||
-    (entry.mutation.operation === 'delete' &&
-      result.code === 'record_not_found');
-  return isApplied
+  return result.status === 'applied'
     ? { ...entry, status: 'applied' }
     : { ...entry, status: 'rejected', rejectionCode: result.code };
 }

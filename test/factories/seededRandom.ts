@@ -14,3 +14,5 @@ export function createSeededRandom(seed: number) {
 
   return { nextInteger, pickElement };
 }
+
+export type SeededRandom = ReturnType<typeof createSeededRandom>;

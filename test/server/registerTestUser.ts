@@ -27,6 +27,20 @@ export async function registerTestUser(
   });
   const { accessToken, refreshToken, account } =
     response.json<SignInResponse>();
+  let currentAccessToken = accessToken;
+
+  /** Starts another session, which later requests use. */
+  async function signInAgain(): Promise<SignInResponse> {
+    const session: SignInResponse = (
+      await server.inject({
+        method: 'POST',
+        url: '/auth/login',
+        body: credentials,
+      })
+    ).json();
+    currentAccessToken = session.accessToken;
+    return session;
+  }
 
   async function setPlan(
     newPlan: Plan,
@@ -48,7 +62,7 @@ export async function registerTestUser(
       method,
       url,
       body,
-      headers: { authorization: `Bearer ${accessToken}`, ...headers },
+      headers: { authorization: `Bearer ${currentAccessToken}`, ...headers },
     });
   }
 
@@ -82,6 +96,7 @@ export async function registerTestUser(
     accessToken,
     refreshToken,
     setPlan,
+    signInAgain,
     sendRequest,
     pushMutations,
     pullPage,

@@ -1,5 +1,7 @@
 import type { Property } from '@giebel/core';
 import type { ComponentType } from 'react';
 export { dealFigureRoutes } from './routes';
-export const DealFiguresPanel: ComponentType<{ property: Property }> = () =>
-  null;
+export const DealFiguresPanel: ComponentType<{
+  property: Property;
+  isVisible: boolean;
+}> = () => null;

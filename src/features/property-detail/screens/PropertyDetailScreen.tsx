@@ -66,7 +66,10 @@ export function PropertyDetailScreen({ route }: ScreenProps<'PropertyDetail'>) {
           />
         )}
         {segment === 'notes' && <NotesPanel {...viewModel} />}
-        {segment === 'figures' && <DealFiguresPanel property={property} />}
+        <DealFiguresPanel
+          property={property}
+          isVisible={segment === 'figures'}
+        />
       </ScreenContent>
     </Screen>
   );

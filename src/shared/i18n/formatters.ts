@@ -34,6 +34,7 @@ export function createFormatters(language: Language, t: TFunction) {
     maximumFractionDigits: 0,
   });
   const numberFormat = createNumberFormat({ maximumFractionDigits: 2 });
+  const rateFormat = createNumberFormat({ maximumFractionDigits: 4 });
   const ungroupedFormat = createNumberFormat({
     maximumFractionDigits: 2,
     useGrouping: false,
@@ -55,6 +56,8 @@ export function createFormatters(language: Language, t: TFunction) {
     formatNumber: (value: number) => numberFormat.format(value),
     /** For an input field, where a grouped measure such as 1.250 would be ambiguous. */
     formatMeasureInput: (value: number) => ungroupedFormat.format(value),
+    /** For a percentage that the user entered, such as a commission of 2.975. It adds no unit. */
+    formatRate: (percent: number) => rateFormat.format(percent),
     formatPrice: (euros: number) => priceFormat.format(euros),
     formatCompactPrice: (euros: number) =>
       euros < 1_000_000

@@ -47,7 +47,7 @@ function calculateMaximumPrice(
   targetYieldPercent: number,
 ): number {
   const exactPrice = (annualRent * 100) / targetYieldPercent;
-  // toFixed removes the floating-point error that turns 13,200 / 4.4% into 299,999.99999999994.
+  // toFixed removes the floating-point error that turns 19,800 / 4.4% into 449,999.99999999994.
   return Math.floor(Number(exactPrice.toFixed(6)));
 }
 

@@ -3,9 +3,10 @@ export type ParsedNumber =
 
 /**
  * Decides how "1.250" and "1,250" are read. An amount of money has at most two decimals, so the
- * separator groups thousands. A measure (area, rooms, rate) could have three, so it is ambiguous.
+ * separator groups thousands. A measure (area, rooms) could have three, so it is ambiguous. A
+ * percentage is at most 100, so the separator is decimal.
  */
-export type NumberKind = 'amount' | 'measure';
+export type NumberKind = 'amount' | 'measure' | 'percent';
 
 const UNIT_PATTERN = /^(€|eur\b)|(€|euro?|m²|m2|qm|%)$/gi;
 const ZERO_CENTS_PATTERN = /[.,][-–—]+$/;
@@ -24,6 +25,9 @@ export function parseNumber(text: string, kind: NumberKind): ParsedNumber {
     .replace(ZERO_CENTS_PATTERN, '');
   if (kind === 'measure' && SINGLE_GROUP_PATTERN.test(digits)) {
     return { error: 'ambiguousNumber' };
+  }
+  if (kind === 'percent' && SINGLE_GROUP_PATTERN.test(digits)) {
+    return { value: Number(digits.replace(',', '.')) };
   }
   const match = NUMBER_PATTERN.exec(digits);
   if (!match || !/\d/.test(digits)) {

@@ -1,1 +1,2 @@
-export {};
+export * from './appleSignIn';
+export * from './passwords';

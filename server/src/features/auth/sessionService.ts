@@ -8,6 +8,7 @@ import { HttpError } from '../../http/HttpError';
 import type { RouteContext } from '../../http/routeContext';
 import { getAccount } from '../account';
 import { signAccessToken } from './accessTokens';
+import { lockCredentials } from './lockCredentials';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
@@ -54,6 +55,7 @@ export async function startSession(
     expiresAt: getSessionExpiry(now),
   };
   const refreshToken = await context.database.transaction(async transaction => {
+    await lockCredentials(transaction, user);
     await transaction
       .delete(sessions)
       .where(and(eq(sessions.userId, user.id), lte(sessions.expiresAt, now)));

@@ -6,6 +6,7 @@ export {
 } from './application/taskUseCases';
 export { DueDatePicker } from './components/DueDatePicker';
 export { TaskRow } from './components/TaskRow';
+export { getPresetDueDate } from './domain/duePresets';
 export {
   getDayBounds,
   getDueState,

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,12 +37,14 @@ interface ScreenContentProps extends Pick<
   ScrollViewProps,
   'refreshControl' | 'children' | 'className'
 > {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   /** Scrolls with the content, outside the gutter. */
   header?: ReactNode;
 }
 
 /** Scrolling content that keeps the focused field clear of the keyboard. */
 export function ScreenContent({
+  ref,
   header,
   className = '',
   children,
@@ -50,6 +53,7 @@ export function ScreenContent({
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

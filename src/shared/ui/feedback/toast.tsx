@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -11,6 +12,7 @@ import { useTheme } from '../theme/ThemeProvider';
 
 const VISIBILITY_MS = 3000;
 const LONG_VISIBILITY_MS = 6000;
+const TOP_OFFSET = 8;
 /** Clears the tab bar and a ScreenFooter. */
 const BOTTOM_OFFSET = 84;
 
@@ -20,14 +22,43 @@ interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
-export function showToast(options: ToastOptions): void {
+let visibleToast: ToastOptions | undefined;
+let openSheetCount = 0;
+
+function clearVisibleToast(): void {
+  visibleToast = undefined;
+}
+
+function presentToast(options: ToastOptions): void {
+  visibleToast = options;
   Toast.show({
     type: 'themed',
     props: options,
+    position: openSheetCount > 0 ? 'top' : 'bottom',
     visibilityTime:
       options.action || options.isError ? LONG_VISIBILITY_MS : VISIBILITY_MS,
+    onHide: clearVisibleToast,
   });
+}
+
+export function showToast(options: ToastOptions): void {
+  presentToast(options);
   AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+function changeOpenSheetCount(difference: number): void {
+  openSheetCount += difference;
+  if (visibleToast) {
+    presentToast(visibleToast);
+  }
+}
+
+/** Moves toasts to the top while the calling sheet is mounted, so that they do not cover it. */
+export function useToastAboveSheet(): void {
+  useEffect(() => {
+    changeOpenSheetCount(1);
+    return () => changeOpenSheetCount(-1);
+  }, []);
 }
 
 function ToastCard({ message, isError, action }: ToastOptions) {
@@ -64,12 +95,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => clearVisibleToast, []);
   const host = (
     <Toast
       config={TOAST_CONFIG}
       type="themed"
-      position="bottom"
+      topOffset={top + TOP_OFFSET}
       bottomOffset={bottom + BOTTOM_OFFSET}
     />
   );

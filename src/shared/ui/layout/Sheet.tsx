@@ -12,6 +12,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAppNavigation } from '../../navigation';
+import { useToastAboveSheet } from '../feedback/toast';
 import { Text } from '../primitives/Text';
 
 const ENTRY_OFFSET = 320;
@@ -56,6 +57,7 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const closeSheet = () => navigation.goBack();
   const { dragGesture, positionStyle } = useSheetMotion(closeSheet);
+  useToastAboveSheet();
 
   return (
     <View className="flex-1 bg-backdrop" onAccessibilityEscape={closeSheet}>

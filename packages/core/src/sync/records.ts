@@ -26,6 +26,19 @@ export interface RecordByEntity {
 }
 export type SyncedRecord = RecordByEntity[EntityName];
 
+export interface RecordKey {
+  entity: EntityName;
+  recordId: string;
+}
+
+export function createPerEntity<Value>(
+  createValue: (entity: EntityName) => Value,
+): Record<EntityName, Value> {
+  return Object.fromEntries(
+    ENTITY_NAMES.map(entity => [entity, createValue(entity)]),
+  ) as Record<EntityName, Value>;
+}
+
 /** Returns the id of the property whose deletion also deletes record. */
 export function getParentId(record: SyncedRecord): string | undefined {
   return 'propertyId' in record ? record.propertyId : undefined;

@@ -1,4 +1,11 @@
-import { splitIntoChunks, type Change } from '@giebel/core';
+import {
+  createPerEntity,
+  splitIntoChunks,
+  type Change,
+  type EntityName,
+  type RecordKey,
+  type SyncedRecord,
+} from '@giebel/core';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../ports';
 import { parseJson } from '../parseJson';
@@ -12,6 +19,7 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 const PROGRESS_KEY = 'syncProgress';
 const RECORD_PREFIX = 'record:';
 const OUTBOX_PREFIX = 'outbox:';
+const UUID_LENGTH = 36;
 
 const syncProgressSchema = z
   .object({
@@ -22,33 +30,18 @@ const syncProgressSchema = z
   .catch({ cursor: 0, clockOffsetMs: 0, lastSyncedAt: null });
 export type SyncProgress = z.infer<typeof syncProgressSchema>;
 
-export interface PersistedState {
-  changes: Change[];
+export interface PulledRecords {
+  recordsByEntity: Record<EntityName, Map<string, SyncedRecord>>;
+  deletedKeys: RecordKey[];
+}
+
+export interface PersistedState extends PulledRecords {
   outboxEntries: OutboxEntry[];
   progress: SyncProgress;
   unreadableMutationCount: number;
 }
 
 export class StorageWriteError extends Error {}
-
-function parseChange(
-  key: string,
-  text: string | null | undefined,
-): Change | undefined {
-  const [, entity, recordId] = key.split(':');
-  const change = { entity, recordId, record: parseJson(text) } as Change;
-  return change.record === null || change.record?.id === recordId
-    ? change
-    : undefined;
-}
-
-function parseOutboxEntry(
-  key: string,
-  text: string | null | undefined,
-): OutboxEntry | undefined {
-  const entry = parseJson(text) as OutboxEntry | undefined;
-  return entry?.mutation?.id && key === getOutboxKey(entry) ? entry : undefined;
-}
 
 function getOutboxKey({ sequence }: OutboxEntry): string {
   return OUTBOX_PREFIX + sequence;
@@ -61,23 +54,16 @@ export class RecordPersistence {
   async loadState(): Promise<PersistedState> {
     await this.checkFormatVersion();
     const keys = await this.storage.getAllKeys();
-    const records = await this.readValues(keys, RECORD_PREFIX, parseChange);
-    const outbox = await this.readValues(keys, OUTBOX_PREFIX, parseOutboxEntry);
+    const { hasUnreadableRecord, ...pulledRecords } =
+      await this.loadRecords(keys);
     const progress = syncProgressSchema.parse(
       parseJson(await this.storage.getItem(PROGRESS_KEY)),
     );
-    await this.removeKeys(outbox.unreadableKeys);
     return {
-      changes: records.values,
-      outboxEntries: outbox.values.sort(
-        (left, right) => left.sequence - right.sequence,
-      ),
+      ...pulledRecords,
+      ...(await this.loadOutbox(keys)),
       // A pull from the start replaces the unreadable records.
-      progress:
-        records.unreadableKeys.length > 0
-          ? { ...progress, cursor: 0 }
-          : progress,
-      unreadableMutationCount: outbox.unreadableKeys.length,
+      progress: hasUnreadableRecord ? { ...progress, cursor: 0 } : progress,
     };
   }
 
@@ -115,31 +101,60 @@ export class RecordPersistence {
     }
   }
 
-  private async readValues<Value>(
+  private async loadRecords(keys: string[]) {
+    const recordsByEntity = createPerEntity(
+      () => new Map<string, SyncedRecord>(),
+    );
+    const deletedKeys: RecordKey[] = [];
+    let hasUnreadableRecord = false;
+    await this.readValues(keys, RECORD_PREFIX, (key, value) => {
+      const entity = key.slice(
+        RECORD_PREFIX.length,
+        -UUID_LENGTH - 1,
+      ) as EntityName;
+      const record = value as SyncedRecord | null | undefined;
+      if (record?.id) {
+        recordsByEntity[entity].set(record.id, record);
+      } else if (record === null) {
+        deletedKeys.push({ entity, recordId: key.slice(-UUID_LENGTH) });
+      } else {
+        hasUnreadableRecord = true;
+      }
+    });
+    return { recordsByEntity, deletedKeys, hasUnreadableRecord };
+  }
+
+  private async loadOutbox(keys: string[]) {
+    const entries: OutboxEntry[] = [];
+    const unreadableKeys: string[] = [];
+    await this.readValues(keys, OUTBOX_PREFIX, (key, value) => {
+      const entry = value as OutboxEntry | undefined;
+      if (entry?.mutation?.id && key === getOutboxKey(entry)) {
+        entries.push(entry);
+      } else {
+        unreadableKeys.push(key);
+      }
+    });
+    await this.removeKeys(unreadableKeys);
+    return {
+      outboxEntries: entries.sort(
+        (left, right) => left.sequence - right.sequence,
+      ),
+      unreadableMutationCount: unreadableKeys.length,
+    };
+  }
+
+  /** Calls handleValue for each of keys that starts with prefix. A value that is not JSON is undefined. */
+  private async readValues(
     keys: string[],
     prefix: string,
-    parseValue: (
-      key: string,
-      text: string | null | undefined,
-    ) => Value | undefined,
-  ) {
-    const values: Value[] = [];
-    const unreadableKeys: string[] = [];
-    for (const chunk of splitIntoChunks(
-      keys.filter(key => key.startsWith(prefix)),
-      MAX_KEYS_PER_CALL,
-    )) {
+    handleValue: (key: string, value: unknown) => void,
+  ): Promise<void> {
+    const matchingKeys = keys.filter(key => key.startsWith(prefix));
+    for (const chunk of splitIntoChunks(matchingKeys, MAX_KEYS_PER_CALL)) {
       const texts = await this.storage.getMany(chunk);
-      for (const key of chunk) {
-        const value = parseValue(key, texts[key]);
-        if (value) {
-          values.push(value);
-        } else {
-          unreadableKeys.push(key);
-        }
-      }
+      chunk.forEach(key => handleValue(key, parseJson(texts[key])));
     }
-    return { values, unreadableKeys };
   }
 
   private async writeValues(entries: [string, unknown][]): Promise<void> {

@@ -37,7 +37,7 @@ export interface OutboxSummary {
 export class RecordStore {
   readonly unreadableMutationCount: number;
   private readonly outbox = new Outbox();
-  private readonly view = new RecordView(this.outbox);
+  private readonly view: RecordView;
   private readonly listeners = new Set<(origin: ChangeOrigin) => void>();
   private readonly enqueueOperation = createSerialQueue();
   private progress: SyncProgress;
@@ -68,14 +68,16 @@ export class RecordStore {
     this.progress = state.progress;
     this.lastSequence = state.outboxEntries.at(-1)?.sequence ?? 0;
     this.unreadableMutationCount = state.unreadableMutationCount;
-    this.view.applyChanges([
-      {
-        entity: 'settings',
-        recordId: userId,
-        record: createDefaultSettings(userId),
-      },
-    ]);
-    this.view.applyChanges(state.changes);
+    this.view = new RecordView(this.outbox, state);
+    if (!this.getRecord('settings', userId)) {
+      this.view.applyChanges([
+        {
+          entity: 'settings',
+          recordId: userId,
+          record: createDefaultSettings(userId),
+        },
+      ]);
+    }
     this.addOutboxEntries(state.outboxEntries);
   }
 

@@ -4,11 +4,12 @@ const NO_RECORDS: readonly SyncedRecord[] = [];
 
 /** The visible records of one entity. A returned array keeps its identity until its content changes. */
 export class RecordTable {
-  private readonly records = new Map<string, SyncedRecord>();
   private readonly deletedIds = new Set<string>();
   private cachedList: readonly SyncedRecord[] | undefined;
   private childrenByParentId:
     Map<string | undefined, SyncedRecord[]> | undefined;
+
+  constructor(private readonly records: Map<string, SyncedRecord>) {}
 
   getRecord(id: string): SyncedRecord | undefined {
     return this.records.get(id);

@@ -1,36 +1,35 @@
 import {
   applyOptimistically,
-  ENTITY_NAMES,
+  createPerEntity,
   getParentId,
   removeDeletedContacts,
   type Change,
   type EntityName,
+  type RecordKey,
   type SyncedRecord,
 } from '@giebel/core';
 import type { Outbox } from './Outbox';
+import type { PulledRecords } from './RecordPersistence';
 import { RecordTable } from './RecordTable';
-
-interface RecordKey {
-  entity: EntityName;
-  recordId: string;
-}
-
-function createPerEntity<Value>(
-  createValue: () => Value,
-): Record<EntityName, Value> {
-  return Object.fromEntries(
-    ENTITY_NAMES.map(entity => [entity, createValue()]),
-  ) as Record<EntityName, Value>;
-}
 
 /** Derives the visible records: the pulled records with the outbox applied on top. */
 export class RecordView {
-  readonly tables = createPerEntity(() => new RecordTable());
-  private readonly serverRecords = createPerEntity(
-    () => new Map<string, SyncedRecord | null>(),
-  );
+  readonly tables: Record<EntityName, RecordTable>;
+  private readonly serverRecords: Record<
+    EntityName,
+    Map<string, SyncedRecord | null>
+  >;
 
-  constructor(private readonly outbox: Outbox) {}
+  constructor(
+    private readonly outbox: Outbox,
+    { recordsByEntity, deletedKeys }: PulledRecords,
+  ) {
+    this.serverRecords = recordsByEntity;
+    this.tables = createPerEntity(
+      entity => new RecordTable(new Map(recordsByEntity[entity])),
+    );
+    this.applyChanges(deletedKeys.map(key => ({ ...key, record: null })));
+  }
 
   applyChanges(changes: Change[]): void {
     for (const { entity, recordId, record } of changes) {

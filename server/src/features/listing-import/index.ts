@@ -1,10 +1,9 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { RouteContext } from '../../http/routeContext';
+import { createHttpPageFetcher } from './httpPageFetcher';
+import type { ListingImportPorts } from './ports';
 
-export type ListingImportPorts = object;
+export type * from './ports';
+export { listingImportRoutes } from './routes';
 
-export const createListingImportPorts: () => ListingImportPorts = () => ({});
-
-export const listingImportRoutes: FastifyPluginAsyncZod<
-  RouteContext & ListingImportPorts
-> = async () => {};
+export function createListingImportPorts(): ListingImportPorts {
+  return { pageFetcher: createHttpPageFetcher() };
+}

@@ -1,0 +1,1 @@
+export { parseListingPage as default } from './parser/parseListingPage';

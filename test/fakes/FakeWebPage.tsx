@@ -1,3 +1,18 @@
-export function FakeWebPage() {
-  return null;
+import { useImperativeHandle } from 'react';
+import { Button } from 'react-native';
+import type { WebPageProps } from '../../src/shared/ports';
+
+export const FAKE_PAGE_HTML = '<html>The displayed page</html>';
+
+/** A test ends the page load with one of the two buttons. */
+export function FakeWebPage({ ref, url, onLoad, onError }: WebPageProps) {
+  useImperativeHandle(ref, () => ({
+    captureSnapshot: async () => ({ url, html: FAKE_PAGE_HTML }),
+  }));
+  return (
+    <>
+      <Button title="Finish page load" onPress={() => onLoad(url)} />
+      <Button title="Fail page load" onPress={onError} />
+    </>
+  );
 }

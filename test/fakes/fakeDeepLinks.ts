@@ -1,5 +1,1 @@
-import type { DeepLinks } from '../../src/shared/ports';
-
-export function createFakeDeepLinks() {
-  return {} satisfies DeepLinks;
-}
+export { createDeepLinkQueue as createFakeDeepLinks } from '../../src/shared/infrastructure/deepLinkQueue';

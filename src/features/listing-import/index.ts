@@ -1,3 +1,2 @@
-import type { ComponentType } from 'react';
+export { ImportLinkHandler } from './components/ImportLinkHandler';
 export { listingImportRoutes } from './routes';
-export const ImportLinkHandler: ComponentType = () => null;

@@ -5,7 +5,7 @@ import { StatusSheet } from './screens/StatusSheet';
 
 declare module '../../shared/navigation/routes' {
   interface RouteParams {
-    PropertyForm: { propertyId?: string };
+    PropertyForm: { propertyId?: string; sourceUrl?: string | null };
     StatusSheet: { propertyId: string };
     ArchiveSheet: { propertyId: string; status: 'won' | 'rejected' };
   }

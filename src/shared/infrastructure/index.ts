@@ -1,5 +1,6 @@
 export * from './api/apiClient';
 export * from './api/errors';
+export * from './deepLinkQueue';
 export * from './parseJson';
 export * from './queryKeys';
 export {

@@ -1,1 +1,4 @@
-export type DeepLinks = object;
+export interface DeepLinks {
+  /** Also delivers the latest link that arrived without a listener, as at launch or before sign-in. */
+  subscribe(listener: (link: string) => void): () => void;
+}

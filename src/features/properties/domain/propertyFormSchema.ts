@@ -81,7 +81,8 @@ export function convertToFormInput(
     street: fields.street ?? '',
     zip: fields.zip ?? '',
     city: fields.city ?? '',
-    country: fields.country ?? 'DE',
+    country:
+      COUNTRY_CODES.find(code => code === (fields.country ?? 'DE')) ?? 'ZZ',
     status: fields.status ?? 'new',
     notes: fields.notes ?? '',
     contactIds: fields.contactIds ?? [],

@@ -1,5 +1,5 @@
 import type { Property, PropertyFields } from '@giebel/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useUserSession } from '../../../shared/context';
 import {
   pickEditedFields,
@@ -24,13 +24,16 @@ import {
 export interface PropertyFormOptions {
   /** The property to edit. Without it, the form creates one. */
   property?: Property;
-  /** Prefills a new property. Fields without an input, such as imageUrl, are saved as they are. */
+  /**
+   * Prefills a new property. Fields without an input, such as imageUrl, are saved as they are.
+   * A new object refills the inputs that the user has not edited.
+   */
   initialFields?: Partial<PropertyFields>;
 }
 
 export function usePropertyFormViewModel({
   property,
-  initialFields = {},
+  initialFields,
 }: PropertyFormOptions) {
   const navigation = useAppNavigation();
   const session = useUserSession();
@@ -41,9 +44,17 @@ export function usePropertyFormViewModel({
   const [propertyAtOpen] = useState(property);
   const form = useZodForm(
     propertyFormSchema,
-    convertToFormInput(propertyAtOpen ?? initialFields, formatters),
+    convertToFormInput(propertyAtOpen ?? initialFields ?? {}, formatters),
   );
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  useEffect(() => {
+    if (initialFields) {
+      form.reset(convertToFormInput(initialFields, formatters), {
+        keepDirtyValues: true,
+      });
+    }
+  }, [form, formatters, initialFields]);
 
   async function saveNewProperty(values: PropertyFormValues) {
     try {

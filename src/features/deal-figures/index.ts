@@ -1,7 +1,2 @@
-import type { Property } from '@giebel/core';
-import type { ComponentType } from 'react';
+export { DealFiguresPanel } from './components/DealFiguresPanel';
 export { dealFigureRoutes } from './routes';
-export const DealFiguresPanel: ComponentType<{
-  property: Property;
-  isVisible: boolean;
-}> = () => null;

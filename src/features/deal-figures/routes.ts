@@ -1,3 +1,12 @@
-import type { RouteDefinition } from '../../shared/navigation';
+import { defineRoute } from '../../shared/navigation';
+import { FederalStateSheet } from './screens/FederalStateSheet';
 
-export const dealFigureRoutes: RouteDefinition[] = [];
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    FederalStateSheet: { propertyId: string };
+  }
+}
+
+export const dealFigureRoutes = [
+  defineRoute('FederalStateSheet', 'sheet', FederalStateSheet),
+];

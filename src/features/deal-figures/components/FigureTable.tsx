@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatters } from '../../../shared/i18n';
+import { CardList, Text } from '../../../shared/ui';
+import type { FigureRowData } from '../domain/figureRows';
+import type { DealFiguresViewModel } from '../hooks/useDealFiguresViewModel';
+import { FigureRow, VALUE_CELL_CLASS_NAME } from './FigureRow';
+
+export function FigureTable({
+  rows,
+  columns,
+  requestInput,
+}: DealFiguresViewModel & { rows: FigureRowData[] }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  return (
+    <CardList>
+      {columns.length > 0 && (
+        <View
+          accessible
+          className="flex-row flex-wrap justify-end bg-subtle px-3.5 py-2.5"
+        >
+          {columns.map(({ kind, price }) => (
+            <View key={kind} className={VALUE_CELL_CLASS_NAME}>
+              <Text variant="caption">
+                {t(`dealFigures.priceKinds.${kind}`)}
+              </Text>
+              <Text variant="label">{formatPrice(price)}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {rows.map(row => (
+        <FigureRow key={row.name} row={row} onRequestInput={requestInput} />
+      ))}
+    </CardList>
+  );
+}

@@ -2,6 +2,7 @@ import type {
   ContactType,
   HistoryEntry,
   PropertyStatus,
+  RejectionReason,
   TaskKind,
 } from '@giebel/core';
 
@@ -108,44 +109,57 @@ export const PROPERTY_TYPES: {
   rooms: number;
   areaSqm: number;
   pricePerSqm: number;
+  rentPerSqm: number;
 }[] = [
   {
     name: ['Period flat', 'Altbauwohnung'],
     rooms: 3,
     areaSqm: 84,
     pricePerSqm: 3440,
+    rentPerSqm: 12.5,
   },
   {
     name: ['Apartment block', 'Mehrfamilienhaus'],
     rooms: 18,
     areaSqm: 505,
     pricePerSqm: 1840,
+    rentPerSqm: 8.4,
   },
   {
     name: ['Semi-detached house', 'Doppelhaushälfte'],
     rooms: 5,
     areaSqm: 127,
     pricePerSqm: 3010,
+    rentPerSqm: 11.2,
   },
   {
     name: ['Attic flat', 'Dachgeschosswohnung'],
     rooms: 2.5,
     areaSqm: 60,
     pricePerSqm: 3150,
+    rentPerSqm: 12,
   },
   {
     name: ['Two-room flat', 'Zweiraumwohnung'],
     rooms: 2,
     areaSqm: 52,
     pricePerSqm: 2760,
+    rentPerSqm: 10.8,
   },
   {
     name: ['Townhouse', 'Stadthaus'],
     rooms: 6,
     areaSqm: 148,
     pricePerSqm: 3300,
+    rentPerSqm: 11,
   },
-  { name: ['Studio', 'Apartment'], rooms: 1, areaSqm: 29, pricePerSqm: 2480 },
+  {
+    name: ['Studio', 'Apartment'],
+    rooms: 1,
+    areaSqm: 29,
+    pricePerSqm: 2480,
+    rentPerSqm: 12.2,
+  },
 ];
 
 export const NOTES: BilingualText[] = [
@@ -285,3 +299,27 @@ export const STATUS_PATHS: [propertyCount: number, PropertyStatus[]][] = [
   [16, ['new', 'contacted', 'rejected']],
   [9, ['new', 'rejected']],
 ];
+
+/** Days since the last status change of the active property at the same index. */
+export const DAYS_IN_CURRENT_STATUS = [
+  6, 21, 4, 3, 8, 5, 12, 2, 19, 7, 26, 4, 10, 1, 17, 9, 1, 2, 5, 16, 3, 1, 33,
+];
+
+/** The reasons for rejecting a property, by the last stage that it reached. */
+export const REJECTION_REASONS_BY_STAGE: Partial<
+  Record<PropertyStatus, (RejectionReason | null)[]>
+> = {
+  new: ['price', 'yield', 'location', 'price', null],
+  contacted: [
+    'price',
+    'noResponse',
+    'yield',
+    'soldElsewhere',
+    'price',
+    'noResponse',
+    'yield',
+    null,
+  ],
+  viewing: ['condition', 'price', 'condition', 'location'],
+  negotiating: ['price', 'soldElsewhere', 'financing'],
+};

@@ -6,12 +6,18 @@ const MIN_COMPOUND_PART_LENGTH = 5;
  * all become "mowenstrasse".
  */
 export function normalizeSearchText(text: string): string {
+  // Replacing the German letters first leaves most texts ASCII, which normalize returns unchanged.
   return text
     .toLowerCase()
+    .replaceAll('ä', 'a')
+    .replaceAll('ö', 'o')
+    .replaceAll('ü', 'u')
+    .replaceAll('ß', 'ss')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/([aou])e+/g, '$1')
-    .replaceAll('ß', 'ss');
+    .replaceAll('ae', 'a')
+    .replaceAll('oe', 'o')
+    .replaceAll('ue', 'u');
 }
 
 export function splitSearchTerms(query: string): string[] {
@@ -23,13 +29,15 @@ export function containsSearchTerm(
   normalizedText: string,
   term: string,
 ): boolean {
-  if (normalizedText.includes(term)) {
-    return true;
+  if (!term.startsWith('e') || term.length < MIN_COMPOUND_PART_LENGTH) {
+    return normalizedText.includes(term);
   }
   // In "Altbauetage", normalization takes the "e" of "etage" for part of an umlaut.
+  const suffix = term.slice(1);
   return (
-    term.startsWith('e') &&
-    term.length >= MIN_COMPOUND_PART_LENGTH &&
-    UMLAUT_VOWELS.some(vowel => normalizedText.includes(vowel + term.slice(1)))
+    normalizedText.includes(suffix) &&
+    ['e', ...UMLAUT_VOWELS].some(vowel =>
+      normalizedText.includes(vowel + suffix),
+    )
   );
 }

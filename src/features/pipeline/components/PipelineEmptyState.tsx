@@ -1,23 +1,24 @@
 import Archive from 'lucide-react-native/icons/archive';
+import House from 'lucide-react-native/icons/house';
 import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../shared/ui';
-import { FirstSyncState, useHasSynced } from '../../sync';
+import { FirstSyncState } from '../../sync';
 import type { PipelineViewModel } from '../hooks/usePipelineViewModel';
 
 export function PipelineEmptyState({
-  scope,
-  status,
-  terms,
+  emptyReason,
   clearFilters,
   openImport,
+  openPropertyForm,
 }: PipelineViewModel) {
   const { t } = useTranslation();
-  if (!useHasSynced()) {
+  if (emptyReason === 'firstSync') {
     return <FirstSyncState />;
   }
-  if (terms.length > 0 || status) {
+  if (emptyReason === 'noResults') {
     return (
       <EmptyState
         icon={SearchX}
@@ -33,7 +34,7 @@ export function PipelineEmptyState({
       </EmptyState>
     );
   }
-  if (scope === 'archive') {
+  if (emptyReason === 'emptyArchive') {
     return (
       <EmptyState
         icon={Archive}
@@ -45,10 +46,17 @@ export function PipelineEmptyState({
   }
   return (
     <EmptyState
+      icon={House}
       title={t('pipeline.empty.title')}
       message={t('pipeline.empty.message')}
     >
       <Button label={t('common.import')} icon={Link} onPress={openImport} />
+      <Button
+        label={t('pipeline.addProperty')}
+        icon={Plus}
+        variant="secondary"
+        onPress={openPropertyForm}
+      />
     </EmptyState>
   );
 }

@@ -10,9 +10,37 @@ import {
 } from '../../../shared/ui';
 import type { PipelineViewModel } from '../hooks/usePipelineViewModel';
 
+function StatusChips(viewModel: PipelineViewModel) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-5 -my-1"
+      contentContainerClassName="gap-2 px-5"
+    >
+      <Chip
+        label={`${t('pipeline.all')} ${viewModel.scopeMatchCount}`}
+        isSelected={viewModel.status === undefined}
+        onPress={() => viewModel.selectStatus()}
+      />
+      {viewModel.statusChips.map(({ status, count }) => (
+        <Chip
+          key={status}
+          label={`${t(`common.statuses.${status}`)} ${count}`}
+          dotTone={STATUS_TONES[status]}
+          isSelected={status === viewModel.status}
+          onPress={() => viewModel.selectStatus(status)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
 export function PipelineFilters(viewModel: PipelineViewModel) {
   const { t } = useTranslation();
-  const { scope, selectScope, selectStatus, otherScopeMatchCount } = viewModel;
+  const { scope, selectScope, otherScopeMatchCount } = viewModel;
   const otherScope = scope === 'active' ? 'archive' : 'active';
   return (
     <View className="gap-2">
@@ -24,33 +52,16 @@ export function PipelineFilters(viewModel: PipelineViewModel) {
         value={scope}
         onChange={selectScope}
       />
-      <SearchField
-        placeholder={t('pipeline.searchPlaceholder')}
-        value={viewModel.query}
-        onChangeText={viewModel.setQuery}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-5 -my-1"
-        contentContainerClassName="gap-2 px-5"
-      >
-        <Chip
-          label={`${t('pipeline.all')} ${viewModel.scopeMatchCount}`}
-          isSelected={viewModel.status === undefined}
-          onPress={() => selectStatus()}
-        />
-        {viewModel.statusChips.map(({ status, count }) => (
-          <Chip
-            key={status}
-            label={`${t(`common.statuses.${status}`)} ${count}`}
-            dotTone={STATUS_TONES[status]}
-            isSelected={status === viewModel.status}
-            onPress={() => selectStatus(status)}
+      {viewModel.hasProperties && (
+        <>
+          <SearchField
+            placeholder={t('pipeline.searchPlaceholder')}
+            value={viewModel.query}
+            onChangeText={viewModel.setQuery}
           />
-        ))}
-      </ScrollView>
+          <StatusChips {...viewModel} />
+        </>
+      )}
       {otherScopeMatchCount > 0 && (
         <Banner
           tone="info"

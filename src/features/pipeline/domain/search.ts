@@ -19,32 +19,36 @@ const getHistoryText = memoizeByIdentity((entries: readonly HistoryEntry[]) =>
   normalizeSearchText(entries.map(entry => entry.text).join(' ')),
 );
 
-function matchesTerm(
-  store: RecordStore,
-  property: Property,
-  term: string,
-): boolean {
-  return (
-    containsSearchTerm(getPropertyText(property), term) ||
-    containsSearchTerm(
+/** Lists the normalized texts of each property. The history is by far the longest, so it is last. */
+function buildSearchIndex(store: RecordStore) {
+  return store.listRecords('property').map(property => ({
+    property,
+    texts: [
+      getPropertyText(property),
+      ...property.contactIds.map(contactId => {
+        const contact = store.getRecord('contact', contactId);
+        return contact ? getContactText(contact) : '';
+      }),
       getHistoryText(store.listChildren('historyEntry', property.id)),
-      term,
-    ) ||
-    property.contactIds.some(contactId => {
-      const contact = store.getRecord('contact', contactId);
-      return contact && containsSearchTerm(getContactText(contact), term);
-    })
-  );
+    ],
+  }));
 }
 
-/** Returns the properties that contain every term in their title, address, notes, history or contacts' names. */
-export function searchProperties(
-  store: RecordStore,
-  terms: string[],
-): readonly Property[] {
-  return terms.reduce(
-    (matches, term) =>
-      matches.filter(property => matchesTerm(store, property, term)),
-    store.listRecords('property'),
-  );
+/**
+ * Returns a function that finds the properties with every term in their title, address, notes,
+ * history or contacts' names. It indexes store on the first search and does not see later changes.
+ */
+export function createPropertySearch(store: RecordStore) {
+  let index: ReturnType<typeof buildSearchIndex> | undefined;
+  return function searchProperties(terms: string[]): readonly Property[] {
+    if (terms.length === 0) {
+      return store.listRecords('property');
+    }
+    index ??= buildSearchIndex(store);
+    return index
+      .filter(({ texts }) =>
+        terms.every(term => texts.some(text => containsSearchTerm(text, term))),
+      )
+      .map(({ property }) => property);
+  };
 }

@@ -19,10 +19,12 @@ import {
   type TabParamList,
 } from '../../../shared/navigation';
 import { countByStatus } from '../../properties';
-import { searchProperties } from '../domain/search';
+import { useHasSynced } from '../../sync';
+import { createPropertySearch } from '../domain/search';
 import { selectPipelineSections, sumPrices } from '../domain/sections';
 
 export type PipelineScope = 'active' | 'archive';
+type EmptyReason = 'firstSync' | 'noResults' | 'emptyArchive' | 'empty';
 
 const CHIP_STATUSES = { active: ACTIVE_STATUSES, archive: ARCHIVED_STATUSES };
 /** The properties closest to a deal come first. */
@@ -36,18 +38,23 @@ function useSearchMatches(terms: string[]) {
   const properties = useRecords('property');
   const contacts = useRecords('contact');
   const historyEntries = useRecords('historyEntry');
-  // searchProperties reads these three lists through the store's indexes.
+  // createPropertySearch reads these three lists through the store's indexes.
   const source = useMemo(
     () => ({ store, properties, contacts, historyEntries }),
     [store, properties, contacts, historyEntries],
   );
-  return useMemo(() => searchProperties(source.store, terms), [source, terms]);
+  const searchProperties = useMemo(
+    () => createPropertySearch(source.store),
+    [source],
+  );
+  return useMemo(() => searchProperties(terms), [searchProperties, terms]);
 }
 
 export function usePipelineViewModel() {
   const navigation = useAppNavigation();
   const { params } = useRoute<RouteProp<TabParamList, 'Pipeline'>>();
   const now = useNow();
+  const hasSynced = useHasSynced();
   const openTasks = useOpenTasks();
   const properties = useRecords('property');
   const sortKey = usePreferences().pipelineSortKey;
@@ -83,20 +90,39 @@ export function usePipelineViewModel() {
     (sum, chip) => sum + chip.count,
     0,
   );
+  const sections = useMemo(
+    () =>
+      selectPipelineSections(matches, {
+        statuses: status ? [status] : SECTION_STATUSES[scope],
+        sortKey,
+        openTasks,
+        now,
+      }),
+    [matches, scope, status, sortKey, openTasks, now],
+  );
+
+  function getEmptyReason(): EmptyReason {
+    if (!hasSynced) {
+      return 'firstSync';
+    }
+    if (terms.length > 0 || status) {
+      return 'noResults';
+    }
+    return scope === 'archive' ? 'emptyArchive' : 'empty';
+  }
+  const emptyReason = sections.length === 0 ? getEmptyReason() : undefined;
 
   return {
     activeCount: activeProperties.length,
-    activeTotalPrice: sumPrices(activeProperties),
-    sections: useMemo(
-      () =>
-        selectPipelineSections(matches, {
-          statuses: status ? [status] : SECTION_STATUSES[scope],
-          sortKey,
-          openTasks,
-          now,
-        }),
-      [matches, scope, status, sortKey, openTasks, now],
+    activeTotalPrice: useMemo(
+      () => sumPrices(activeProperties),
+      [activeProperties],
     ),
+    sections,
+    emptyReason,
+    hasProperties: properties.length > 0,
+    // These two empty states have buttons of their own, which the floating button would cover.
+    hasFloatingButton: emptyReason !== 'noResults' && emptyReason !== 'empty',
     query,
     terms,
     scope,

@@ -73,12 +73,14 @@ export function PipelineScreen() {
           <PropertyCard property={item} searchTerms={viewModel.terms} />
         )}
       />
-      <IconButton
-        icon={Plus}
-        variant="floating"
-        label={t('pipeline.addProperty')}
-        onPress={viewModel.openPropertyForm}
-      />
+      {viewModel.hasFloatingButton && (
+        <IconButton
+          icon={Plus}
+          variant="floating"
+          label={t('pipeline.addProperty')}
+          onPress={viewModel.openPropertyForm}
+        />
+      )}
     </Screen>
   );
 }

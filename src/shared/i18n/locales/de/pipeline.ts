@@ -32,8 +32,7 @@ export const pipeline: typeof source = {
   },
   empty: {
     title: 'Kein aktives Objekt',
-    message:
-      'Importieren Sie ein Inserat oder legen Sie mit Plus ein Objekt an.',
+    message: 'Importieren Sie ein Inserat oder legen Sie ein Objekt an.',
   },
   emptyArchive: {
     title: 'Das Archiv ist leer',

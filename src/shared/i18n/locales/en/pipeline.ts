@@ -30,7 +30,7 @@ export const pipeline = {
   },
   empty: {
     title: 'No active property',
-    message: 'Import a listing, or add a property with the plus button.',
+    message: 'Import a listing, or add a property yourself.',
   },
   emptyArchive: {
     title: 'The archive is empty',

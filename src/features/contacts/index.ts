@@ -1,20 +1,12 @@
-import type { Property } from '@giebel/core';
-import type { ComponentType } from 'react';
-export { contactRoutes } from './routes';
-export const ContactsScreen: ComponentType = () => null;
-export const ContactsField: ComponentType<{
-  contactIds: string[];
-  onChange(contactIds: string[]): void;
-}> = () => null;
-export const LinkedContactsCard: ComponentType<{ property: Property }> = () =>
-  null;
-export const usePropertyContactActions: (property: Property) => {
-  canCall: boolean;
-  canMail: boolean;
-  startCall(taskId?: string): void;
-  startMail(): void;
-} = () => ({ canCall: false, canMail: false, startCall() {}, startMail() {} });
 export {
   buildContactCreate,
   type NewContact,
 } from './application/contactUseCases';
+export { ContactsField } from './components/ContactsField';
+export { LinkedContactsCard } from './components/LinkedContactsCard';
+export { normalizePhoneNumber } from './domain/phoneNumber';
+export { useContactPicker } from './hooks/useContactPicker';
+export { useContacts } from './hooks/useContacts';
+export { usePropertyContactActions } from './hooks/usePropertyContactActions';
+export { contactRoutes } from './routes';
+export { ContactsScreen } from './screens/ContactsScreen';

@@ -1,4 +1,4 @@
-import type { ContactFields, RecordWrite } from '@giebel/core';
+import type { ContactFields, RecordWrite, UpdateFields } from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
 import type { UseCaseContext } from '../../../shared/context';
 
@@ -15,4 +15,54 @@ export function buildContactCreate(
     recordId: createUuid(),
     fields: { ...input, createdAt: clock.now().toISOString() },
   };
+}
+
+/** Returns the id of the new contact. */
+export async function createContact(
+  context: UseCaseContext,
+  input: NewContact,
+): Promise<string> {
+  const write = buildContactCreate(context, input);
+  await context.store.commitWrites([write]);
+  return write.recordId;
+}
+
+export async function updateContact(
+  { store }: UseCaseContext,
+  contactId: string,
+  fields: UpdateFields<'contact'>,
+): Promise<void> {
+  if (Object.keys(fields).length > 0) {
+    await store.commitWrites([
+      { entity: 'contact', operation: 'update', recordId: contactId, fields },
+    ]);
+  }
+}
+
+/** The store and the server remove the contact from properties and history entries. */
+export function deleteContact(
+  { store }: UseCaseContext,
+  contactId: string,
+): Promise<void> {
+  return store.commitWrites([
+    { entity: 'contact', operation: 'delete', recordId: contactId },
+  ]);
+}
+
+export async function linkContact(
+  { store }: UseCaseContext,
+  propertyId: string,
+  contactId: string,
+): Promise<void> {
+  const contactIds = store.getRecord('property', propertyId)?.contactIds;
+  if (contactIds && !contactIds.includes(contactId)) {
+    await store.commitWrites([
+      {
+        entity: 'property',
+        operation: 'update',
+        recordId: propertyId,
+        fields: { contactIds: [...contactIds, contactId] },
+      },
+    ]);
+  }
 }

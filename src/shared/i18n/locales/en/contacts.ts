@@ -1,1 +1,86 @@
-export const contacts = {};
+export const contacts = {
+  types: { agent: 'Agent', owner: 'Owner' },
+  groups: { agent: 'Agents', owner: 'Owners' },
+  agentCount_one: '{{count}} agent',
+  agentCount_other: '{{count}} agents',
+  ownerCount_one: '{{count}} owner',
+  ownerCount_other: '{{count}} owners',
+  propertyCount_one: '{{count}}\u00a0property',
+  propertyCount_other: '{{count}}\u00a0properties',
+  searchPlaceholder: 'Search name, company, number',
+  matchesIn: {
+    agent_one: '{{count}} match among agents',
+    agent_other: '{{count}} matches among agents',
+    owner_one: '{{count}} match among owners',
+    owner_other: '{{count}} matches among owners',
+  },
+  noResults: {
+    title: 'No contact found',
+    message: 'Try a part of the name, the company or the number.',
+  },
+  empty: {
+    agent: {
+      title: 'No agents yet',
+      message: 'Keep the agents who bring you deals one tap away.',
+      action: 'Add an agent',
+    },
+    owner: {
+      title: 'No owners yet',
+      message: 'Save the owners you talk to directly.',
+      action: 'Add an owner',
+    },
+  },
+  add: 'Add contact',
+  newTitle: 'New contact',
+  editTitle: 'Edit contact',
+  save: 'Save contact',
+  fields: {
+    type: 'Type',
+    name: 'Name',
+    company: 'Company',
+    phone: 'Phone',
+    email: 'E-mail',
+    notes: 'Notes',
+  },
+  phonePlaceholder: 'With area code',
+  notesPlaceholder: 'For example, best reached after 4 pm',
+  call: 'Call',
+  mail: 'Mail',
+  callContact: 'Call {{name}}',
+  mailContact: 'Mail {{name}}',
+  addValue: { phone: 'Add a phone number', email: 'Add an e-mail address' },
+  copyValue: { phone: 'Copy phone number', email: 'Copy e-mail address' },
+  copied: 'Copied',
+  properties: 'Properties',
+  noProperties: 'Link this contact to a property, and it appears here.',
+  link: 'Link a contact',
+  linkHint: 'The agent or the owner',
+  unlink: 'Unlink {{name}}',
+  picker: {
+    title: 'Choose a contact',
+    create: 'Create “{{name}}”',
+    emptyTitle: 'No contacts yet',
+    emptyMessage: 'Create the first one here. A name is enough.',
+  },
+  choiceTitles: {
+    phone: 'Who do you want to call?',
+    email: 'Who do you want to mail?',
+  },
+  callProperty: {
+    title: 'Which property was the call about?',
+    skip: 'Don’t log this call',
+  },
+  delete: 'Delete contact',
+  deleted: 'Contact deleted',
+  deletePrompt: {
+    title: 'Delete this contact?',
+    message:
+      'The contact is removed from all properties. Their history is kept. This cannot be undone.',
+  },
+  errors: {
+    call: 'Could not start the call on this device.',
+    mail: 'Could not open a mail app on this device.',
+    phoneNumber:
+      'Please check the number of {{name}}. It must be one number with its area code.',
+  },
+};

@@ -1,0 +1,24 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+const DEFAULT_COUNTRY = 'DE';
+/** A country code, an area code, or a German mobile number whose 0 or + a spreadsheet has dropped. */
+const COMPLETE_NUMBER_PATTERN = /^(\+|0|(49)?1[5-7]\d{8})/;
+
+function removeSeparators(text: string): string {
+  return text.replace(/[^\d+]/g, '');
+}
+
+/** Returns the E.164 form of a typed number, or null if text is not one complete number. */
+export function normalizePhoneNumber(text: string | null): string | null {
+  // Without an area code, the first digits would be read as one and reach a stranger.
+  if (text === null || !COMPLETE_NUMBER_PATTERN.test(removeSeparators(text))) {
+    return null;
+  }
+  const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY);
+  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+}
+
+/** Returns the digits that the national and international spellings share. text may be incomplete. */
+export function getSignificantDigits(text: string): string {
+  return removeSeparators(text).replace(/^(\+49|0049|\+)?0*/, '');
+}

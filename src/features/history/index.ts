@@ -1,7 +1,7 @@
-import type { ComponentType } from 'react';
+export {
+  buildHistoryEntryCreate,
+  deleteHistoryEntry,
+} from './application/historyUseCases';
+export { HistoryTimeline } from './components/HistoryTimeline';
+export { isNotesConflict } from './domain/entryText';
 export { historyRoutes } from './routes';
-export const HistoryTimeline: ComponentType<{
-  propertyId: string;
-  highlightedEntryId?: string;
-}> = () => null;
-export { buildHistoryEntryCreate } from './application/historyUseCases';

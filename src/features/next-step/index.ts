@@ -1,1 +1,2 @@
+export { StatusSuggestionBanner } from './components/StatusSuggestionBanner';
 export { nextStepRoutes } from './routes';

@@ -1,5 +1,10 @@
-import type { HistoryEntryFields, RecordWrite } from '@giebel/core';
+import type {
+  HistoryEntryFields,
+  RecordWrite,
+  UpdateFields,
+} from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
+import type { UseCaseContext } from '../../../shared/context';
 
 /** For a caller that commits the entry together with other writes. */
 export function buildHistoryEntryCreate(
@@ -11,4 +16,39 @@ export function buildHistoryEntryCreate(
     recordId: createUuid(),
     fields,
   };
+}
+
+export function logManualEntry(
+  { store }: UseCaseContext,
+  input: Omit<HistoryEntryFields, 'templateId' | 'createdBy'>,
+): Promise<void> {
+  return store.commitWrites([
+    buildHistoryEntryCreate({ ...input, templateId: null, createdBy: 'user' }),
+  ]);
+}
+
+export async function updateHistoryEntry(
+  { store }: UseCaseContext,
+  entryId: string,
+  fields: UpdateFields<'historyEntry'>,
+): Promise<void> {
+  if (Object.keys(fields).length > 0) {
+    await store.commitWrites([
+      {
+        entity: 'historyEntry',
+        operation: 'update',
+        recordId: entryId,
+        fields,
+      },
+    ]);
+  }
+}
+
+export function deleteHistoryEntry(
+  { store }: UseCaseContext,
+  entryId: string,
+): Promise<void> {
+  return store.commitWrites([
+    { entity: 'historyEntry', operation: 'delete', recordId: entryId },
+  ]);
 }

@@ -7,6 +7,7 @@ import { DashboardScreen } from '../../features/dashboard';
 import { ImportLinkHandler } from '../../features/listing-import';
 import { PipelineScreen } from '../../features/pipeline';
 import { ReminderScheduler } from '../../features/reminders';
+import { PendingMessageRecovery } from '../../features/templates';
 import type { TabParamList } from '../../shared/navigation';
 import { TabBar } from './TabBar';
 
@@ -29,6 +30,7 @@ export function TabNavigator() {
       <ReminderScheduler />
       <ImportLinkHandler />
       <PurchaseObserver />
+      <PendingMessageRecovery />
     </>
   );
 }

@@ -1,8 +1,5 @@
-import type { Template } from '@giebel/core';
-import type { Language } from '../../shared/i18n';
-import type { ComponentType } from 'react';
+export { PendingMessageRecovery } from './components/PendingMessageRecovery';
+export { TemplatesSettingsRow } from './components/TemplatesSettingsRow';
+export { listBuiltInTemplates } from './domain/builtInTemplates';
+export { useTemplateLookup } from './hooks/useTemplateLookup';
 export { templateRoutes } from './routes';
-export const TemplatesSettingsRow: ComponentType = () => null;
-export const listBuiltInTemplates: (
-  language: Language,
-) => Template[] = () => [];

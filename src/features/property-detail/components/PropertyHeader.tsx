@@ -23,6 +23,9 @@ import { getDaysInStatus } from '../../properties';
 import type { PropertyDetailViewModel } from '../hooks/usePropertyDetailViewModel';
 import { StageProgress } from './StageProgress';
 
+/** A longer title would push the actions off a small screen at heading size. */
+const MAX_HEADING_LENGTH = 48;
+
 function StatusControl({
   property,
   openStatusSheet,
@@ -106,7 +109,14 @@ export function PropertyHeader(viewModel: PropertyDetailViewModel) {
       <View className="flex-row gap-3.5">
         <PropertyImage property={property} size={72} />
         <View className="flex-1">
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant={
+              property.title.length > MAX_HEADING_LENGTH
+                ? 'rowTitle'
+                : 'heading'
+            }
+          >
             {property.title}
           </Text>
           {address !== '' && <Text variant="secondary">{address}</Text>}

@@ -12,11 +12,14 @@ import {
 import { LinkedContactsCard } from '../../contacts';
 import { DealFiguresPanel } from '../../deal-figures';
 import { HistoryTimeline } from '../../history';
+import { StatusSuggestionBanner } from '../../next-step';
 import { useSyncRefreshControl } from '../../sync';
+import { useTemplateLookup } from '../../templates';
 import { NotesPanel } from '../components/NotesPanel';
 import { PropertyHeader } from '../components/PropertyHeader';
 import { QuickActions } from '../components/QuickActions';
 import { TasksCard } from '../components/TasksCard';
+import { useHighlightScroll } from '../hooks/useHighlightScroll';
 import {
   DETAIL_SEGMENTS,
   usePropertyDetailViewModel,
@@ -26,6 +29,9 @@ export function PropertyDetailScreen({ route }: ScreenProps<'PropertyDetail'>) {
   const { t } = useTranslation();
   const viewModel = usePropertyDetailViewModel(route.params);
   const refreshControl = useSyncRefreshControl();
+  const findTemplate = useTemplateLookup();
+  const { historyEntryId } = route.params;
+  const { scrollRef, scrollToHighlight } = useHighlightScroll(historyEntryId);
   if (!viewModel) {
     return <Screen />;
   }
@@ -46,9 +52,14 @@ export function PropertyDetailScreen({ route }: ScreenProps<'PropertyDetail'>) {
           onPress={viewModel.openActions}
         />
       </NavigationBar>
-      <ScreenContent className="gap-3" refreshControl={refreshControl}>
+      <ScreenContent
+        ref={scrollRef}
+        className="gap-3"
+        refreshControl={refreshControl}
+      >
         <PropertyHeader {...viewModel} />
         <QuickActions {...viewModel} />
+        <StatusSuggestionBanner property={property} />
         <TasksCard {...viewModel} />
         <LinkedContactsCard property={property} />
         <SegmentedControl
@@ -62,7 +73,9 @@ export function PropertyDetailScreen({ route }: ScreenProps<'PropertyDetail'>) {
         {segment === 'history' && (
           <HistoryTimeline
             propertyId={property.id}
-            highlightedEntryId={route.params.historyEntryId}
+            highlightedEntryId={historyEntryId}
+            onHighlightLayout={scrollToHighlight}
+            getTemplateName={id => findTemplate(id)?.name}
           />
         )}
         {segment === 'notes' && <NotesPanel {...viewModel} />}

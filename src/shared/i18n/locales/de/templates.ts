@@ -1,3 +1,102 @@
 import type { templates as source } from '../en/templates';
 
-export const templates: typeof source = {};
+export const templates: typeof source = {
+  title: 'Vorlagen',
+  pickerTitle: 'Vorlage senden',
+  own: 'Ihre Vorlagen',
+  builtIn: 'Standard',
+  showIn: { en: 'Auf Englisch', de: 'Auf Deutsch' },
+  readOnly: 'Standardvorlage · schreibgeschützt',
+  editCopy: 'Kopie bearbeiten',
+  needsPremium: 'Senden erfordert Premium',
+  premiumHint: 'Eigene Vorlagen gibt es mit Premium.',
+  channels: { email: 'E-Mail', message: 'Nachricht' },
+  purposes: {
+    agentEnquiry: 'Verfügbarkeit und Exposé',
+    ownerEnquiry: 'Direkte Ansprache',
+    documents: 'Grundbuch, Mietverträge',
+    viewing: 'Um Termine bitten',
+    followUp: 'Nach dem Stand fragen',
+    offer: 'Ihr Preis, unter Vorbehalt',
+    decline: 'Absagen, Kontakt halten',
+  },
+  placeholders: {
+    contact_name: 'Kontaktname',
+    property_title: 'Objekttitel',
+    address: 'Adresse',
+    price: 'Angebotspreis',
+    rooms: 'Zimmer',
+    offer_price: 'Ihr Gebot',
+    my_name: 'Ihr Name',
+  },
+  form: {
+    newTitle: 'Neue Vorlage',
+    editTitle: 'Vorlage bearbeiten',
+    name: 'Name',
+    namePlaceholder: 'Nur für Sie sichtbar',
+    channel: 'Meist gesendet als',
+    body: 'Text',
+    bodyPlaceholder:
+      'Schreiben Sie Ihre Nachricht. Platzhalter fügen Sie unten ein.',
+    insert: 'Platzhalter einfügen: {{label}}',
+    preview: 'Vorschau',
+    emptyPreview: 'Hier erscheint Ihre Nachricht mit Beispielwerten.',
+    exampleTitle: 'Altbauwohnung mit Balkon',
+    unknownToken:
+      '{{token}} wird nicht automatisch gefüllt. Sie ersetzen es vor jedem Senden.',
+    save: 'Vorlage speichern',
+  },
+  delete: 'Vorlage löschen',
+  deletePrompt: {
+    title: 'Diese Vorlage löschen?',
+    message:
+      'Damit gesendete Nachrichten bleiben im Verlauf. Das lässt sich nicht rückgängig machen.',
+  },
+  send: {
+    draftTitle: 'Entwurf senden',
+    recipient: 'An {{name}}',
+    chooseRecipient: 'Empfänger wählen',
+    chooseProperty: 'Objekt wählen',
+    choosePropertyHint: 'Für den Verlauf',
+    channels: {
+      mail: 'Mail',
+      sms: 'SMS',
+      whatsApp: 'WhatsApp',
+      copy: 'Kopieren',
+    },
+    actions: {
+      mail: 'In Mail öffnen',
+      sms: 'Als SMS öffnen',
+      whatsApp: 'In WhatsApp öffnen',
+      copy: 'Text kopieren',
+      copyAndOpen: 'Kopieren und Inserat öffnen',
+      share: 'Mit anderer App teilen',
+    },
+    missing: {
+      recipient: 'Wählen Sie einen Empfänger oder kopieren Sie den Text.',
+      email: 'E-Mail-Adresse für diesen Kontakt ergänzen',
+      phone: 'Telefonnummer mit Vorwahl für diesen Kontakt ergänzen',
+    },
+    message: 'Nachricht',
+    subject: 'Betreff',
+    editText: 'Ändern',
+    fillOrRemove: 'Ausfüllen oder aus dem Text entfernen',
+    removePlaceholder: 'Aus dem Text entfernen: {{label}}',
+    problems: {
+      empty: 'Schreiben Sie zuerst einen Text.',
+      tooLong: 'Kürzen Sie den Text auf {{limit}} Zeichen.',
+      unresolved: '{{token}} ausfüllen oder entfernen.',
+    },
+    failed:
+      'Die App ließ sich nicht öffnen. Ihr Text bleibt erhalten: Wählen Sie einen anderen Weg.',
+    loggingHint: 'Die Nachricht wird im Verlauf notiert.',
+    noLoggingHint: 'Ohne Objekt wird nichts notiert.',
+    confirmSent: 'Ich habe sie gesendet',
+    logged: 'Nachricht im Verlauf eingetragen',
+  },
+  propertyPicker: {
+    search: 'Titel oder Adresse suchen',
+    emptyTitle: 'Kein Objekt gefunden',
+    emptyMessage: 'Sie können die Nachricht auch ohne Objekt senden.',
+  },
+};

@@ -1,0 +1,50 @@
+import {
+  PLAN_LIMITS,
+  type TemplateFields,
+  type UpdateFields,
+} from '@giebel/core';
+import { v4 as createUuid } from 'uuid';
+import type { UseCaseContext } from '../../../shared/context';
+
+export class TemplatePlanError extends Error {}
+
+export type NewTemplate = Omit<TemplateFields, 'builtIn'>;
+
+export async function createTemplate(
+  { store, getAccount }: UseCaseContext,
+  input: NewTemplate,
+): Promise<void> {
+  const { plan } = getAccount();
+  if (!PLAN_LIMITS[plan].hasOwnTemplates) {
+    throw new TemplatePlanError(`Plan ${plan} admits no own templates`);
+  }
+  await store.commitWrites([
+    {
+      entity: 'template',
+      operation: 'create',
+      recordId: createUuid(),
+      fields: { ...input, builtIn: false },
+    },
+  ]);
+}
+
+export async function updateTemplate(
+  { store }: UseCaseContext,
+  templateId: string,
+  fields: UpdateFields<'template'>,
+): Promise<void> {
+  if (Object.keys(fields).length > 0) {
+    await store.commitWrites([
+      { entity: 'template', operation: 'update', recordId: templateId, fields },
+    ]);
+  }
+}
+
+export function deleteTemplate(
+  { store }: UseCaseContext,
+  templateId: string,
+): Promise<void> {
+  return store.commitWrites([
+    { entity: 'template', operation: 'delete', recordId: templateId },
+  ]);
+}

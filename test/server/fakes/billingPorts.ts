@@ -1,5 +1,6 @@
 import type { BillingPorts } from '../../../server/src/features/billing';
 
-export function createFakeBillingPorts() {
-  return {} satisfies BillingPorts;
+/** Configures no store. The billing tests hand in the real clients, connected to mock servers. */
+export function createFakeBillingPorts(): BillingPorts {
+  return { storeClients: { appStore: null, googlePlay: null } };
 }

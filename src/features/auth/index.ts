@@ -1,5 +1,6 @@
 export { SessionManager } from './application/SessionManager';
 export { AccountSettingsGroup } from './components/AccountSettingsGroup';
+export { LegalLinks } from './components/LegalLinks';
 export {
   SessionManagerProvider,
   useCurrentSession,

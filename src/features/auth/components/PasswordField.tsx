@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@giebel/core';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
@@ -6,14 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormTextFieldProps } from '../../../shared/forms';
 import { IconButton } from '../../../shared/ui';
 
-export function PasswordField<Input extends FieldValues, Output>(
-  props: FormTextFieldProps<Input, Output>,
-) {
+/** With isNew, it states the minimum length and lets a password manager suggest a password. */
+export function PasswordField<Input extends FieldValues, Output>({
+  isNew,
+  ...props
+}: FormTextFieldProps<Input, Output> & { isNew?: boolean }) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormTextField
       secureTextEntry={!isVisible}
+      placeholder={
+        isNew
+          ? t('common.validation.tooShort', { limit: MIN_PASSWORD_LENGTH })
+          : undefined
+      }
+      autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
       accessory={

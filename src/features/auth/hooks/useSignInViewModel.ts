@@ -2,16 +2,14 @@ import {
   loginRequestSchema,
   registerRequestSchema,
   settingsFieldsSchema,
-  signInResponseSchema,
 } from '@giebel/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useStore } from 'zustand';
-import { useZodForm } from '../../../shared/forms';
-import { getErrorMessage } from '../../../shared/i18n';
-import { hasErrorCode } from '../../../shared/infrastructure';
-import { useAction } from '../../../shared/ui';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useAction, useConfirmation } from '../../../shared/ui';
+import { useRequestForm } from './useRequestForm';
 import { useSessionManager } from './useSessionManager';
 
 const signInFormSchema = z.discriminatedUnion('mode', [
@@ -24,53 +22,53 @@ const signInFormSchema = z.discriminatedUnion('mode', [
     displayName: settingsFieldsSchema.shape.displayName.min(1),
   }),
 ]);
-type SignInValues = z.infer<typeof signInFormSchema>;
+type SignInMode = z.infer<typeof signInFormSchema>['mode'];
 
 export function useSignInViewModel() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const sessionManager = useSessionManager();
-  const expiredEmail = useStore(
-    sessionManager.state,
-    state => state.expiredEmail,
-  );
-  const { runAction, isRunning } = useAction();
-  const form = useZodForm(signInFormSchema, {
-    mode: 'login',
-    displayName: '',
-    email: expiredEmail ?? '',
-    password: '',
+  const requestConfirmation = useConfirmation();
+  const { runAction } = useAction();
+  const { expiredAccount } = useStore(sessionManager.state);
+  const { form, ...submission } = useRequestForm({
+    schema: signInFormSchema,
+    defaultValues: {
+      mode: 'login',
+      displayName: '',
+      email: expiredAccount?.hasPassword ? expiredAccount.email : '',
+      password: '',
+    },
+    sendRequest: ({ mode, ...body }) =>
+      sessionManager.signIn(`/auth/${mode}`, body),
+    fieldErrors: [
+      { code: 'email_taken', name: 'email' },
+      { code: 'invalid_credentials', name: 'password' },
+    ],
   });
 
-  async function signIn({ mode, ...body }: SignInValues) {
-    try {
-      await sessionManager.startSession(
-        await sessionManager.publicApi.sendRequest({
-          method: 'POST',
-          path: `/auth/${mode}`,
-          body,
-          responseSchema: signInResponseSchema,
-        }),
-      );
-    } catch (error) {
-      if (hasErrorCode(error, 'email_taken')) {
-        form.setError('email', { message: t('auth.emailTaken') });
-      } else if (hasErrorCode(error, 'invalid_credentials')) {
-        form.setError('password', { message: t('auth.invalidCredentials') });
-      } else {
-        form.setError('root', { message: getErrorMessage(t, error) });
-      }
+  // An account that was deleted on another device cannot sign in again to sign out.
+  async function confirmAndRemoveData() {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.expired.removePrompt.title'),
+      message: t('auth.expired.removePrompt.message'),
+      confirmLabel: t('auth.expired.removePrompt.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sessionManager.signOut();
+      form.setValue('email', '');
     }
   }
 
   return {
     form,
+    ...submission,
     mode: useWatch({ control: form.control, name: 'mode' }),
-    isSessionExpired: expiredEmail !== null,
-    isSubmitting: isRunning,
-    errorMessage: form.formState.errors.root?.message,
-    changeMode(mode: SignInValues['mode']) {
-      form.reset({ ...form.getValues(), mode });
-    },
-    submitForm: () => runAction(form.handleSubmit(signIn)),
+    isSessionExpired: expiredAccount !== null,
+    changeMode: (mode: SignInMode) => form.reset({ ...form.getValues(), mode }),
+    removeExpiredData: () => runAction(confirmAndRemoveData),
+    openForgotPassword: () =>
+      navigation.navigate('ForgotPassword', { email: form.getValues('email') }),
   };
 }

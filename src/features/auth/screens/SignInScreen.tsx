@@ -1,19 +1,23 @@
-import { MIN_PASSWORD_LENGTH } from '@giebel/core';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormTextField } from '../../../shared/forms';
 import {
   Banner,
   Button,
   Hero,
+  LinkButton,
   ScreenContent,
   SegmentedControl,
   Text,
 } from '../../../shared/ui';
+import { AppleSignInSection } from '../components/AppleSignInSection';
+import { EmailField } from '../components/EmailField';
+import { LegalLinks } from '../components/LegalLinks';
 import { Logo } from '../components/Logo';
 import { PasswordField } from '../components/PasswordField';
+import { RequestErrorBanner } from '../components/RequestErrorBanner';
 import { useSignInViewModel } from '../hooks/useSignInViewModel';
 
 function BrandHeader() {
@@ -31,28 +35,30 @@ function BrandHeader() {
   );
 }
 
-export function SignInScreen() {
+/** Keeps the light status bar legible while the form scrolls under it. */
+function StatusBarBackground() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      className="absolute left-0 right-0 top-0 bg-primary"
+      style={{ height: top }}
+    />
+  );
+}
+
+function CredentialsForm({
+  form,
+  mode,
+  isSubmitting,
+  errorMessage,
+  changeMode,
+  submitForm,
+  openForgotPassword,
+}: ReturnType<typeof useSignInViewModel>) {
   const { t } = useTranslation();
-  const {
-    form,
-    mode,
-    isSessionExpired,
-    isSubmitting,
-    errorMessage,
-    changeMode,
-    submitForm,
-  } = useSignInViewModel();
   const isRegistration = mode === 'register';
   return (
-    <ScreenContent header={<BrandHeader />} className="gap-4 pt-6">
-      {isSessionExpired && (
-        <Banner
-          tone="info"
-          icon={Lock}
-          title={t('auth.expired.title')}
-          message={t('auth.expired.message')}
-        />
-      )}
+    <>
       <SegmentedControl
         options={[
           { value: 'login', label: t('auth.login') },
@@ -72,39 +78,59 @@ export function SignInScreen() {
           autoCapitalize="words"
         />
       )}
-      <FormTextField
-        form={form}
-        name="email"
-        nextName="password"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField form={form} name="email" nextName="password" />
       <PasswordField
         form={form}
         name="password"
         label={t('auth.password')}
-        placeholder={
-          isRegistration
-            ? t('common.validation.tooShort', { limit: MIN_PASSWORD_LENGTH })
-            : undefined
-        }
-        autoComplete={isRegistration ? 'new-password' : 'current-password'}
+        isNew={isRegistration}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      {errorMessage !== undefined && (
-        <Banner tone="warning" icon={CircleAlert} title={errorMessage} />
-      )}
+      <RequestErrorBanner message={errorMessage} />
       <Button
         label={t(`auth.${mode}`)}
         isLoading={isSubmitting}
         onPress={submitForm}
       />
-    </ScreenContent>
+      {!isRegistration && (
+        <LinkButton
+          label={t('auth.forgot.title')}
+          className="-my-2"
+          onPress={openForgotPassword}
+        />
+      )}
+    </>
+  );
+}
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const viewModel = useSignInViewModel();
+  return (
+    <>
+      <ScreenContent header={<BrandHeader />} className="gap-4 pt-6">
+        {viewModel.isSessionExpired && (
+          <Banner
+            tone="info"
+            icon={Lock}
+            title={t('auth.expired.title')}
+            message={t('auth.expired.message')}
+          />
+        )}
+        <CredentialsForm {...viewModel} />
+        <AppleSignInSection />
+        {viewModel.isSessionExpired && (
+          <Button
+            label={t('auth.expired.remove')}
+            variant="plainDestructive"
+            isCompact
+            onPress={viewModel.removeExpiredData}
+          />
+        )}
+        <LegalLinks />
+      </ScreenContent>
+      <StatusBarBackground />
+    </>
   );
 }

@@ -17,6 +17,7 @@ export function DisplayNameSheet() {
         name="displayName"
         label={t('settings.displayName')}
         isLabelHidden
+        autoFocus
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="done"

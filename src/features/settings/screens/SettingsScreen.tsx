@@ -2,13 +2,11 @@ import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   Avatar,
   Badge,
   CardList,
   IconTile,
-  LinkButton,
   ListRow,
   NavigationBar,
   Screen,
@@ -16,7 +14,7 @@ import {
   SectionHeader,
 } from '../../../shared/ui';
 import { AssistantSettingsGroup } from '../../assistant';
-import { AccountSettingsGroup } from '../../auth';
+import { AccountSettingsGroup, LegalLinks } from '../../auth';
 import { SubscriptionSettingsRow } from '../../billing';
 import { ReminderSettingsGroup } from '../../reminders';
 import { SyncSettingsRow } from '../../sync';
@@ -71,16 +69,7 @@ export function SettingsScreen() {
           />
         </CardList>
         <AccountSettingsGroup />
-        <View className="mt-2 flex-row flex-wrap justify-center gap-x-6">
-          <LinkButton
-            label={t('settings.terms')}
-            onPress={viewModel.openTerms}
-          />
-          <LinkButton
-            label={t('settings.privacy')}
-            onPress={viewModel.openPrivacy}
-          />
-        </View>
+        <LegalLinks />
       </ScreenContent>
     </Screen>
   );

@@ -5,16 +5,77 @@ export const auth: typeof source = {
   login: 'Anmelden',
   register: 'Konto erstellen',
   name: 'Name',
-  namePlaceholder: 'Wie Sie Ihre Nachrichten zeichnen',
+  namePlaceholder: 'Vor- und Nachname',
   email: 'E-Mail',
   emailPlaceholder: 'name@example.de',
   password: 'Passwort',
-  emailTaken:
-    'Für diese Adresse gibt es schon ein Konto. Bitte melden Sie sich an.',
-  invalidCredentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
+  newPassword: 'Neues Passwort',
+  passwordChanged: 'Passwort geändert',
+  or: 'oder',
+  appleFailed:
+    'Die Anmeldung mit Apple hat nicht geklappt. Bitte versuchen Sie es erneut.',
+  signedInWithApple: 'Mit Apple angemeldet',
+  errors: {
+    email_taken:
+      'Für diese Adresse gibt es schon ein Konto. Bitte melden Sie sich an.',
+    invalid_credentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
+    invalid_reset_code:
+      'Der Code ist falsch oder nicht mehr gültig. Prüfen Sie ihn oder fordern Sie einen neuen an.',
+    incorrect_password: 'Das ist nicht Ihr aktuelles Passwort.',
+  },
   expired: {
-    title: 'Bitte melden Sie sich erneut an',
+    title: 'Bitte erneut anmelden',
     message: 'Ihre Daten und offenen Änderungen bleiben erhalten.',
+    remove: 'Daten vom Gerät entfernen',
+    removePrompt: {
+      title: 'Ihre Daten von diesem Gerät entfernen?',
+      message:
+        'Nicht synchronisierte Änderungen, der Assistenten-Chat und die Erinnerungen gehen verloren. In Ihrem Konto wird nichts gelöscht.',
+      confirm: 'Daten entfernen',
+    },
+  },
+  forgot: {
+    title: 'Passwort vergessen?',
+    message:
+      'Wir senden Ihnen per E-Mail einen Code, mit dem Sie ein neues festlegen.',
+    send: 'Code senden',
+    hasCode: 'Ich habe schon einen Code',
+  },
+  reset: {
+    title: 'Code eingeben',
+    message:
+      'Falls es für {{email}} ein Konto mit Passwort gibt, ist ein Code unterwegs. Er gilt {{minutes}} Minuten.',
+    code: 'Code',
+    codePlaceholder: '{{length}} Ziffern',
+    save: 'Speichern und anmelden',
+    resend: 'Neuen Code senden',
+    resent: 'Neuer Code angefordert. Es gilt nur der neueste.',
+  },
+  changePassword: {
+    title: 'Passwort ändern',
+    hint: 'Ihre anderen Geräte werden abgemeldet.',
+    current: 'Aktuelles Passwort',
+  },
+  deletion: {
+    title: 'Konto löschen',
+    message:
+      'Ihr Konto wird mit allen Inhalten gelöscht, auch mit Notizen, Verlauf und Vorlagen.',
+    properties: 'Objekte',
+    contacts: 'Kontakte',
+    tasks: 'Aufgaben',
+    subscription: {
+      title: 'Ein Abo läuft weiter',
+      message: 'Falls Sie Premium nutzen, kündigen Sie es im Store.',
+    },
+    export: 'Daten vorher exportieren',
+    offline: 'Zum Löschen brauchen Sie eine Verbindung.',
+    prompt: {
+      title: 'Konto endgültig löschen?',
+      message:
+        'Das lässt sich nicht rückgängig machen. Ein Abo läuft weiter, bis Sie es im Store kündigen.',
+      confirm: 'Endgültig löschen',
+    },
+    done: 'Ihr Konto wurde gelöscht',
   },
   account: 'Konto',
   signOut: 'Abmelden',

@@ -1,5 +1,0 @@
-import type { AppleAuth } from '../../ports';
-
-export function createNativeAppleAuth(): AppleAuth {
-  return {};
-}

@@ -6,7 +6,7 @@ import {
 import { useMemo, useState } from 'react';
 import { useRecords, useUserSession } from '../../../shared/context';
 import { useAppNavigation, type RouteParams } from '../../../shared/navigation';
-import { searchProperties } from '../../pipeline';
+import { createPropertySearch } from '../../pipeline';
 
 /** Orders the recipient's active properties first, then the other active ones, then the archive. */
 function rankProperties(
@@ -31,7 +31,9 @@ export function useMessagePropertyViewModel({
   const matches = useMemo(
     () =>
       rankProperties(
-        query ? searchProperties(store, splitSearchTerms(query)) : properties,
+        query
+          ? createPropertySearch(store)(splitSearchTerms(query))
+          : properties,
         contactId,
       ),
     [store, properties, query, contactId],

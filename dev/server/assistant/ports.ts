@@ -1,5 +1,11 @@
-import type { AssistantPorts } from '../../../server/src/features/assistant';
+import {
+  createAssistantPorts,
+  type AssistantPorts,
+} from '../../../server/src/features/assistant';
+import { ruleBasedClient } from './ruleBasedClient';
 
+/** Uses the real model when ASSISTANT_BASE_URL is set. */
 export function createDevAssistantPorts(): AssistantPorts {
-  return {};
+  const { assistantClient } = createAssistantPorts(process.env);
+  return { assistantClient: assistantClient ?? ruleBasedClient };
 }

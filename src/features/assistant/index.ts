@@ -1,5 +1,4 @@
-import type { ComponentType } from 'react';
+export { AssistantQuotaCard } from './components/AssistantQuotaCard';
+export { AssistantSettingsGroup } from './components/AssistantSettingsGroup';
 export { assistantRoutes } from './routes';
-export const AssistantScreen: ComponentType = () => null;
-export const AssistantQuotaCard: ComponentType = () => null;
-export const AssistantSettingsGroup: ComponentType = () => null;
+export { AssistantScreen } from './screens/AssistantScreen';

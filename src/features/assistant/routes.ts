@@ -1,3 +1,12 @@
-import type { RouteDefinition } from '../../shared/navigation';
+import { defineRoute } from '../../shared/navigation';
+import { ConsentSheet } from './screens/ConsentSheet';
 
-export const assistantRoutes: RouteDefinition[] = [];
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    AssistantConsent: undefined;
+  }
+}
+
+export const assistantRoutes = [
+  defineRoute('AssistantConsent', 'sheet', ConsentSheet),
+];

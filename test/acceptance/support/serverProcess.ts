@@ -4,7 +4,7 @@ import { createTestServer } from '../../server/createTestServer';
 
 /** Runs in a process of its own, since Jest cannot load the server's ES modules. */
 async function runServerProcess(): Promise<void> {
-  const { server, database } = await createTestServer();
+  const { server, database, assistantClient } = await createTestServer();
   server.post('/test/premium', async request => {
     await database
       .update(users)
@@ -12,6 +12,7 @@ async function runServerProcess(): Promise<void> {
       .where(eq(users.id, request.user.id));
     return {};
   });
+  server.get('/test/model-requests', async () => assistantClient.requests);
   process.once(
     'disconnect',
     () => void server.close().then(() => process.exit()),

@@ -1,1 +1,4 @@
-export {};
+export * from './actions';
+export * from './redaction/redactContactData';
+export * from './request';
+export * from './response';

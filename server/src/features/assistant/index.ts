@@ -1,13 +1,11 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import type { Environment } from '../../config';
-import type { RouteContext } from '../../http/routeContext';
-
-export type AssistantPorts = object;
-
-export const createAssistantPorts: (
-  environment: Environment,
-) => AssistantPorts = () => ({});
-
-export const assistantRoutes: FastifyPluginAsyncZod<
-  RouteContext & AssistantPorts
-> = async () => {};
+export {
+  ModelError,
+  type AssistantClient,
+  type ModelReply,
+  type ModelRequest,
+  type ToolCall,
+} from './AssistantClient';
+export type { ModelInput } from './modelInput';
+export { createAssistantPorts, type AssistantPorts } from './ports';
+export { assistantRoutes } from './routes';
+export type { ReplyArguments } from './tools';

@@ -1,0 +1,83 @@
+import {
+  compareTimestamps,
+  containsSearchTerm,
+  MAX_MESSAGE_LENGTH,
+  normalizeSearchText,
+  sortNewestFirst,
+  type ContextProperty,
+  type HistoryEntry,
+  type Property,
+  type Task,
+} from '@giebel/core';
+import type { RecordStore } from '../../../../shared/infrastructure';
+import type { ContextBuilder } from './ContextBuilder';
+
+export const EXCERPT_LENGTH = 600;
+
+const MAX_TASK_COUNT = 5;
+const MAX_KEY_ENTRY_COUNT = 3;
+
+interface FocusGroup {
+  properties: Property[];
+  focus?: ContextProperty['focus'];
+  /** Of the whole budget, for the history of all properties together. */
+  historyShare: number;
+  /** The significant words of the question. */
+  terms: string[];
+}
+
+/** Returns the open tasks, the earliest first, and then the completed ones, the latest first. */
+function sortByRelevance(tasks: readonly Task[]): Task[] {
+  return [...tasks].sort(
+    (left, right) =>
+      Number(left.done) - Number(right.done) ||
+      compareTimestamps(left.dueAt, right.dueAt) * (left.done ? -1 : 1),
+  );
+}
+
+/** Returns the newest of entries, and those that contain the most of terms. */
+function selectKeyEntries(entries: HistoryEntry[], terms: string[]) {
+  const matches = entries
+    .slice(1)
+    .map(entry => {
+      const text = terms.length > 0 ? normalizeSearchText(entry.text) : '';
+      const matchCount = terms.filter(term =>
+        containsSearchTerm(text, term),
+      ).length;
+      return { entry, matchCount };
+    })
+    .filter(({ matchCount }) => matchCount > 0)
+    .sort((left, right) => right.matchCount - left.matchCount)
+    .map(({ entry }) => entry);
+  return [...entries.slice(0, 1), ...matches].slice(0, MAX_KEY_ENTRY_COUNT);
+}
+
+/** Adds each property with its notes, figures, contacts, tasks and history. */
+export function addFocusedProperties(
+  builder: ContextBuilder,
+  store: RecordStore,
+  { properties, focus, historyShare, terms }: FocusGroup,
+): void {
+  for (const property of properties) {
+    builder.addPropertyDetail(property, focus);
+    sortByRelevance(store.listChildren('task', property.id))
+      .slice(0, MAX_TASK_COUNT)
+      .forEach(builder.addTask);
+
+    const entries = sortNewestFirst(
+      store.listChildren('historyEntry', property.id),
+    );
+    const keyEntries = selectKeyEntries(entries, terms);
+    builder.addSection(
+      historyShare / properties.length,
+      [...keyEntries, ...entries],
+      (entry, index) =>
+        builder.addHistoryEntry(
+          entry,
+          focus && index < keyEntries.length
+            ? MAX_MESSAGE_LENGTH / properties.length
+            : EXCERPT_LENGTH,
+        ),
+    );
+  }
+}

@@ -32,6 +32,14 @@ const ROOM_TOKEN_PATTERN = createTokenPattern(
 );
 const OFFER_TYPE_PATTERN =
   /\b(?:(zur miete|zu vermieten|mieten|mietwohnung(?:en)?|nachmieter|for rent|to let)|zum (?:ver)?kauf|zu verkaufen|kaufen|kaufpreis|eigentumswohnung(?:en)?|kapitalanlage|for sale)\b/i;
+const PRICE_SENTENCE_PATTERN = new RegExp(
+  `(?:wohnung|haus|apartment|zimmer|m²)(?: in \\S+(?: \\S+)?)?,? (?:für )?(?:${PRICE_SOURCE})`,
+  'i',
+);
+const AREA_SENTENCE_PATTERN = new RegExp(
+  `(?:wohnung|apartment|\\d zimmer|/m²) (?:(?:mit|hat|auf|bei) )?(?:ca\\. )?${AREA_SOURCE}|${AREA_SOURCE}[ -](?:große[ns]? )?\\S{0,20}(?:wohnung|apartment)`,
+  'i',
+);
 const PLOT_PATTERN = /grundst(?:ü|ue)ck|bauland|bauplatz|ackerland|\bplot\b/i;
 
 /** Prefers the first table row. Sentences count only if they agree, as they also describe parts. */
@@ -52,13 +60,20 @@ function selectValue(
   return others.length === 0 ? number : null;
 }
 
-function findKeyFact(values: LabelledValue[]): string {
+/** A value inside a sentence counts only if it is the only one and a line matches sentencePattern. */
+function findKeyFact(
+  lines: string[],
+  values: LabelledValue[],
+  sentencePattern: RegExp,
+): string {
+  const isOnlyMention =
+    values.length === 1 && lines.some(line => sentencePattern.test(line));
   return (
     values.find(
       ({ label, index, isStandalone }) =>
         label === '' &&
         index < KEY_FACTS_LENGTH &&
-        (isStandalone || values.length === 1),
+        (isStandalone || isOnlyMention),
     )?.text ?? ''
   );
 }
@@ -77,7 +92,7 @@ function findPrice(lines: string[]): ListingDraft {
   }
   const price =
     selectValue(values, PRICE_LABELS.neutral, parsePrice) ??
-    parsePrice(findKeyFact(values));
+    parsePrice(findKeyFact(lines, values, PRICE_SENTENCE_PATTERN));
   const rent = selectValue(values, PRICE_LABELS.rent, parsePrice);
   const offerType = findOfferType(lines.join('\n').slice(0, KEY_FACTS_LENGTH));
   if (price && price !== rent && price >= MIN_UNLABELLED_SALE_PRICE) {
@@ -104,7 +119,7 @@ function findLivingArea(lines: string[]): number | null {
       values.filter(value => value.isStandalone),
       AREA_LABELS.neutral,
       parseArea,
-    ) ?? parseArea(findKeyFact(values))
+    ) ?? parseArea(findKeyFact(lines, values, AREA_SENTENCE_PATTERN))
   );
 }
 

@@ -35,11 +35,13 @@ const GAP_AFTER_LABEL_PATTERN = new RegExp(
 const GAP_AFTER_VALUE_PATTERN =
   /^(?:[\s*-]|vh?b|gro(?:ß|ss)e[mnrs]?|of){0,6}$/i;
 const UNITLESS_VALUE_PATTERN = new RegExp(
-  `^(?:[:=]\\n?|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){1,8}(${AMOUNT_SOURCE})${CELL_END_SOURCE}`,
+  `^(?:[:=]\\n?|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){1,8}(${AMOUNT_SOURCE})(?! [–-] \\d)${CELL_END_SOURCE}`,
   'i',
 );
 const RANGE_PREFIX_PATTERN =
   /(?:\b(?:ab|bis|bis zu|from|statt|je|jeweils)|\d(?: ?[–-]|-? (?:und|oder)|- ?[,/]| ?[x×])) ?(?:ca\. )?$/i;
+/** A word that is not among the labels, but introduces the value with a colon. */
+const UNKNOWN_LABEL_PATTERN = /\S+ ?:\s$/;
 const RANGE_GAP_PATTERN = /^\s?(?:[–-]|bis|auf|to)\s?$/i;
 
 function getPairScore(left: Token | undefined, right: Token): number {
@@ -120,7 +122,8 @@ function isRangeBound(value: Token, previous?: Token, next?: Token): boolean {
 
 function createLabelledValue(value: Token, label?: Token): LabelledValue {
   return {
-    label: label?.text ?? '',
+    label:
+      label?.text ?? UNKNOWN_LABEL_PATTERN.exec(value.textBefore)?.[0] ?? '',
     text: value.text,
     index: value.index,
     isStandalone:

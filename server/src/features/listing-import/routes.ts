@@ -9,7 +9,8 @@ import type { RouteContext } from '../../http/routeContext';
 import { createWorkerPool } from '../../workers/createWorkerPool';
 import type { ListingImportPorts, PageSource } from './ports';
 
-const PARSE_TIMEOUT_MS = 3000;
+/** Includes the wait for a thread. The worker limits the parsing itself. */
+const TASK_TIMEOUT_MS = 20_000;
 /** JSON escaping doubles quotation marks, backslashes and line breaks. */
 const BODY_LIMIT_BYTES = 1.5 * MAX_HTML_BYTES;
 
@@ -37,7 +38,7 @@ export const listingImportRoutes: FastifyPluginAsyncZod<
           html === undefined
             ? await pageFetcher.fetchPage(url)
             : { url, content: html };
-        return { listing: await pool.runTask(source, PARSE_TIMEOUT_MS) };
+        return { listing: await pool.runTask(source, TASK_TIMEOUT_MS) };
       } catch (error) {
         request.log.info({ err: error }, 'listing page is unreadable');
         return { listing: null };

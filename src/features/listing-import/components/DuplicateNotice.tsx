@@ -9,13 +9,13 @@ import {
   Card,
   LinkButton,
   NavigationBar,
+  PropertyRow,
   Screen,
   ScreenContent,
   ScreenFooter,
   Text,
 } from '../../../shared/ui';
 import { useDuplicateViewModel } from '../hooks/useDuplicateViewModel';
-import { ExistingPropertyRow } from './ExistingPropertyRow';
 import { PriceChangeBanner } from './PriceChangeBanner';
 
 interface DuplicateNoticeProps {
@@ -55,7 +55,7 @@ export function DuplicateNotice({
           </Text>
         </View>
         <Card>
-          <ExistingPropertyRow property={property} onPress={openProperty} />
+          <PropertyRow property={property} onPress={openProperty} />
         </Card>
         {listedPrice !== null && (
           <PriceChangeBanner

@@ -3,8 +3,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, IconButton, Text, Tinted } from '../../../shared/ui';
-import { ExistingPropertyRow } from './ExistingPropertyRow';
+import {
+  Card,
+  Icon,
+  IconButton,
+  PropertyRow,
+  Text,
+  Tinted,
+} from '../../../shared/ui';
 
 interface SimilarPropertyWarningProps {
   property: Property;
@@ -40,7 +46,7 @@ export function SimilarPropertyWarning({
           onPress={onDismiss}
         />
       </Tinted>
-      <ExistingPropertyRow property={property} onPress={onOpen} />
+      <PropertyRow property={property} onPress={onOpen} />
     </Card>
   );
 }

@@ -1,4 +1,9 @@
-import { getListingKey, getUrlHost, type Property } from '@giebel/core';
+import {
+  getListingKey,
+  getUrlHost,
+  identifyPortal,
+  type Property,
+} from '@giebel/core';
 
 /** Some portals round the living area to whole square metres. */
 const AREA_TOLERANCE_SQM = 1;
@@ -8,11 +13,12 @@ export function findPropertyByListingUrl(
   url: string,
 ): Property | undefined {
   const key = getListingKey(url);
-  // Links with equal keys share the key's digits, and that test is much cheaper than the key.
-  const digits = /\d{4,}/.exec(key)?.[0] ?? '';
+  // Every link with this key contains the marker, which is much cheaper to test than the key.
+  const marker = identifyPortal(url)?.listingId ?? getUrlHost(url);
   return properties.find(
     ({ sourceUrl }) =>
-      sourceUrl?.includes(digits) && getListingKey(sourceUrl) === key,
+      sourceUrl?.toLowerCase().includes(marker) &&
+      getListingKey(sourceUrl) === key,
   );
 }
 

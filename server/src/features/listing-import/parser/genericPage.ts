@@ -7,7 +7,7 @@ import {
 } from '@giebel/core';
 import { readJsonLd } from './jsonLd';
 import { getMetaContent, type Page } from './page';
-import { getElementText, getListingLines } from './visibleText';
+import { getElementText, getListingLines, getText } from './visibleText';
 
 const UNAVAILABLE_PATTERN =
   /kein roboter|not a robot|captcha|just a moment|access denied|zugriff verweigert|sicherheits(?:abfrage|überprüfung)|nicht (?:mehr )?(?:gefunden|verfügbar|aktiv|online)|wurde (?:gelöscht|deaktiviert|entfernt)|not found|no longer available/i;
@@ -44,15 +44,22 @@ function readLines({ country }: Page, lines: string[]): ListingDraft {
   return { ...findFigures(lines), ...findAddress(lines, country) };
 }
 
+/** True for a captcha, an error page or a removal notice. */
+export function isListingUnavailable(page: Page): boolean {
+  return UNAVAILABLE_PATTERN.test(
+    `${getText(page, 'title')}\n${getText(page, 'h1')}`,
+  );
+}
+
 /** Reads JSON-LD, labelled text and OpenGraph. Returns an empty draft if page is not one listing. */
 export function parseGenericPage(page: Page): ListingDraft {
   const openGraphTitle = getMetaContent(page, 'og:title');
-  const documentTitle = getElementText(page.$('title')[0]);
+  const documentTitle = getText(page, 'title');
   const heading = findHeading(page, openGraphTitle ?? documentTitle);
   const lines = getListingLines(page, heading?.element);
   const jsonLd = readJsonLd(page);
   if (
-    UNAVAILABLE_PATTERN.test(`${documentTitle}\n${heading?.text}`) ||
+    isListingUnavailable(page) ||
     RESULT_LIST_HEADING_PATTERN.test(heading?.text ?? documentTitle) ||
     jsonLd.isResultList ||
     (!jsonLd.draft.title && hasRepeatedFigures(lines))
@@ -64,7 +71,7 @@ export function parseGenericPage(page: Page): ListingDraft {
   const summary = [openGraphTitle, getMetaContent(page, 'og:description')].join(
     '\n',
   );
-  return mergeListingDrafts(
+  const draft = mergeListingDrafts(
     // For a rental, JSON-LD often has the total rent, whereas the text labels the cold rent.
     {
       title: heading?.text,
@@ -78,4 +85,8 @@ export function parseGenericPage(page: Page): ListingDraft {
         openGraphTitle ?? (page.$('h1').length === 0 ? documentTitle : null),
     },
   );
+  // An imprint has a title and an address too.
+  return draft.price || draft.areaSqm || draft.rooms || jsonLd.draft.title
+    ? draft
+    : {};
 }

@@ -19,6 +19,8 @@ const HIDDEN_STYLE_PATTERN = /display:\s*none|line-through/;
 const SKIPPED_CLASS_PATTERN =
   /(?:^|\s)(?:is-hidden|line-through)(?:\s|$)|old-?price|(?:^|[\s_-])(?:similar|related|recommendations?|suggestions?)(?:[\s_-]|$)/i;
 const PAGE_LINK_PATTERN = /^(?!#|javascript:|tel:|mailto:)./;
+const CARD_PATTERN = /^(?:article|li) |card|teaser|slide/;
+const MAX_CARD_TEXT_LENGTH = 400;
 const TEASER_TEXT_PATTERN = /€|m²|\d\s*Zimmer/;
 
 function isSkipped({ name, attribs }: DomElement): boolean {
@@ -31,13 +33,32 @@ function isSkipped({ name, attribs }: DomElement): boolean {
   );
 }
 
-/** A link that shows figures leads to another listing or to an advertisement. */
-function isTeaser({ name, attribs }: DomElement, text: string): boolean {
-  return (
-    name === 'a' &&
-    PAGE_LINK_PATTERN.test(attribs.href ?? '') &&
-    TEASER_TEXT_PATTERN.test(text)
-  );
+function isPageLink({ name, attribs }: DomElement): boolean {
+  return name === 'a' && PAGE_LINK_PATTERN.test(attribs.href ?? '');
+}
+
+function isSubheading({ name }: DomElement): boolean {
+  return /^h[2-5]$/.test(name);
+}
+
+function hasLinkedHeading(element: DomElement): boolean {
+  return element.children
+    .filter(child => 'attribs' in child)
+    .some(
+      child =>
+        (isSubheading(element) && isPageLink(child)) ||
+        (isPageLink(element) && isSubheading(child)) ||
+        hasLinkedHeading(child),
+    );
+}
+
+/** A link or a linked card that shows figures leads to another listing or to an advertisement. */
+function isTeaser(element: DomElement, text: string): boolean {
+  const isCard =
+    CARD_PATTERN.test(`${element.name} ${element.attribs.class}`) &&
+    text.replace(/\s+/g, '').length <= MAX_CARD_TEXT_LENGTH &&
+    hasLinkedHeading(element);
+  return (isCard || isPageLink(element)) && TEASER_TEXT_PATTERN.test(text);
 }
 
 function renderText(node: DomNode): string {

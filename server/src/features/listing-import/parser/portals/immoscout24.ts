@@ -5,7 +5,7 @@ import {
 } from '@giebel/core';
 import { findCountryCode } from '../countries';
 import { getString, parseEmbeddedJson } from '../embeddedJson';
-import { parseGenericPage } from '../genericPage';
+import { isListingUnavailable, parseGenericPage } from '../genericPage';
 import { decodeHtmlText, findInScripts, type Page } from '../page';
 import { isRegionName } from '../regions';
 import { getText } from '../visibleText';
@@ -26,11 +26,11 @@ export function parseImmoscout24(page: Page): ListingDraft | null {
   if (!propertyType) {
     return null;
   }
-
-  const visible = parseGenericPage(page);
-  if (!visible.title) {
+  if (isListingUnavailable(page)) {
     return {};
   }
+
+  const visible = parseGenericPage(page);
   const purchasePrice = Number(getKeyValue('obj_purchasePrice'));
   const isRental = !purchasePrice && /miete|wg|zeit/.test(propertyType);
   const street = getKeyValue('obj_street');
@@ -38,7 +38,7 @@ export function parseImmoscout24(page: Page): ListingDraft | null {
   const visibleAddress = visible.zip === zip ? visible : {};
   return mergeListingDrafts(
     {
-      title: getText(page, '#expose-title'),
+      title: getText(page, '#expose-title') || getText(page, 'h1'),
       street:
         street &&
         (visibleAddress.street ??
@@ -57,7 +57,7 @@ export function parseImmoscout24(page: Page): ListingDraft | null {
       areaSqm: Number(getKeyValue('obj_livingSpace')),
       offerType: isRental ? 'rent' : null,
     },
-    { title: visible.title, price: visible.price, imageUrl: visible.imageUrl },
+    { price: visible.price, imageUrl: visible.imageUrl },
     { offerType: purchasePrice ? 'sale' : visible.offerType },
   );
 }

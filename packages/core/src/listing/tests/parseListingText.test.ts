@@ -1,0 +1,254 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import fc from 'fast-check';
+import { parseListingText } from '../parseListingText';
+
+function readFixture(name: string): string {
+  return readFileSync(path.join(__dirname, 'fixtures', name), 'utf8');
+}
+
+const FIXTURES = {
+  'agent-email.txt': {
+    title: 'Helle Altbauwohnung mit Südbalkon',
+    street: 'Möwenstraße 4',
+    zip: '04229',
+    city: 'Leipzig',
+    price: 289_000,
+    rooms: 3,
+    areaSqm: 84.5,
+    offerType: 'sale',
+  },
+  'copied-listing.txt': {
+    title: 'Gepflegtes Stadthaus mit Garten',
+    street: 'Zeisigweg 8',
+    zip: '99092',
+    city: 'Erfurt',
+    price: 498_000,
+    rooms: 5.5,
+    areaSqm: 142,
+    offerType: 'sale',
+  },
+};
+
+describe.each(Object.entries(FIXTURES))('%s', (name, expected) => {
+  const text = readFixture(name);
+
+  test.each([
+    ['as written', text],
+    [
+      'with CRLF and a byte order mark',
+      `\ufeff${text.replaceAll('\n', '\r\n')}`,
+    ],
+    ['with decomposed umlauts', text.normalize('NFD')],
+    ['with non-breaking spaces', text.replaceAll(' ', '\u00a0')],
+    ['with soft hyphens', text.replace(/(Kauf|Wohn)/g, '$1\u00ad')],
+    ['with EUR and qm', text.replaceAll('€', 'EUR').replaceAll('m²', 'qm')],
+    [
+      'with English separators',
+      text.replace(/(?<=\d)[.,](?=\d)/g, separator =>
+        separator === '.' ? ',' : '.',
+      ),
+    ],
+    ['with blank lines', text.replaceAll('\n', '\n\n')],
+    ['quoted in a reply', text.replace(/^/gm, '> ')],
+  ])('reads every field %s', (_variant, variantText) => {
+    expect(parseListingText(variantText)).toMatchObject(expected);
+  });
+
+  test('misreads no field at any width of hard wrapping', () => {
+    for (let width = 48; width <= 100; width += 1) {
+      const listing = parseListingText(
+        text.replace(new RegExp(`(.{1,${width}})(?: |$)`, 'gm'), '$1\n'),
+      );
+      for (const [field, value] of Object.entries(expected)) {
+        expect([value, null], `${field} at width ${width}`).toContain(
+          listing?.[field],
+        );
+      }
+    }
+  });
+});
+
+describe('price', () => {
+  test.each([
+    ['Preis 312.000,00 €', 312_000],
+    ['Kaufpreis: € 249.000,-', 249_000],
+    ['Kaufpreis: 249 000 Euro', 249_000],
+    ['Kaufpreis: 249000', 249_000],
+    ['KP 189.000 VB', 189_000],
+    ['Kaufpreis\t249.000 €', 249_000],
+    ['Kaufpreis ........ 249.000 €', 249_000],
+    ['Kaufpreis 1,25 Mio. €', 1_250_000],
+    ['KP: 245 T€', 245_000],
+    ['Verkehrswert in €:\n271.000,00', 271_000],
+    ['Hausgeld 300 € Kaufpreis 249.000 € Provision 8.900 €', 249_000],
+    ['Stellplatz (Kaufpreis)\n15.000 €\nKaufpreis\n249.000 €', 249_000],
+    ['Kaufpreis Stellplatz: 15.000 €\nKaufpreis: 249.000 €', 249_000],
+    ['Kaufpreis pro m²: 3.400 €\nKaufpreis: 238.000 €', 238_000],
+    ['Alter Preis: 340.000 €\nPreis: 295.000 €', 295_000],
+    ['Kaltmiete: 950 €\nKaufpreis: 240.000 €', 240_000],
+    ['Schöne Wohnung in Leipzig für 189.000 €', 189_000],
+    ['Wohnung am Park\n189.000 € VB', 189_000],
+  ])('reads %j as a purchase price', (text, price) => {
+    expect(parseListingText(text)).toMatchObject({ price, offerType: 'sale' });
+  });
+
+  test.each([
+    'Kaufpreis: 3.400 €/m²',
+    'Kaufpreis: ab 199.000 €',
+    'Kaufpreis: 199.000 € - 420.000 €',
+    'Kaufpreis: 199.000 - 420.000 €',
+    'Kaufpreis von 340.000 € auf 295.000 € gesenkt',
+    'Kaufpreis: 450.000 CHF',
+    'Kaufpreis: 1,250 Mio. €',
+    'Kaufpreis: 1 €',
+    'Kaufpreis: 200.000.000 €',
+    'Rücklage WEG\n32.000 €\nKaufpreis\nauf Anfrage',
+    'Kaufpreis: auf Anfrage\nKaltmiete: 950 €',
+    'Stellplatz: 15.000 €',
+    'Das Dach wurde für 45.000 € erneuert.',
+    'Sonderumlage:\n12.000 €',
+  ])('leaves the price empty for %j', text => {
+    expect(parseListingText(`Zimmer: 3\n${text}`)).toMatchObject({
+      price: null,
+      rooms: 3,
+    });
+  });
+
+  test.each([
+    'Warmmiete: 1.150 €\nKaltmiete: 950 €',
+    '950 € kalt, 1.150 € warm',
+    'Wohnung zu vermieten\n950 €',
+    'Preis: 950 €',
+  ])('reads %j as a rent', text => {
+    expect(parseListingText(text)).toMatchObject({
+      price: 950,
+      offerType: 'rent',
+    });
+  });
+});
+
+describe('living area', () => {
+  test.each(['3.400 €/m²\n70 m²', '3.400 €/m² bei 70 m²'])(
+    'reads the area and no price from %j',
+    text => {
+      expect(parseListingText(text)).toMatchObject({
+        areaSqm: 70,
+        price: null,
+      });
+    },
+  );
+
+  test.each([
+    ['Wfl. ca. 61,5 qm', 61.5],
+    ['Wir bieten eine 72 m² große Altbauwohnung an.', 72],
+    ['Wohnfläche: 1.170 m²', 1170],
+    ['Wohnfläche (m²): 72', 72],
+    ['Grundstück\n700 m²\nWohnfläche\n120 m²', 120],
+    ['120 m² Wohnfläche 700 m² Grundstück', 120],
+    ['Haus mit 700 m² Grundstück und 120 m² Wohnfläche', 120],
+    ['Grundstück\n700 m²\nWohnfläche\nKeine Angabe', null],
+    ['Baugrundstück am Wald\n742 m²\nFläche', null],
+    ['Wohnfläche: 57 bis 120 m²', null],
+    ['Wohnung mit 12 m² Balkon', null],
+    ['Der Hof misst 90 m² und ist gepflastert.', null],
+  ])('reads %j as %s', (text, areaSqm) => {
+    expect(parseListingText(`${text}\nKaufpreis: 200.000 €`)).toMatchObject({
+      areaSqm,
+    });
+  });
+});
+
+describe('rooms', () => {
+  test.each([
+    ['2,5-Zimmer-Wohnung', 2.5],
+    ['2 ½ Zimmer', 2.5],
+    ['3 ZKB', 3],
+    ['Zimmer: 3.0', 3],
+    ['Schlafzimmer\n2\nZimmer\n4\nEtage\n1', 4],
+    ['4\nZimmer\n2\nSchlafzimmer', 4],
+    ['Möwenstraße 14\nZimmer 3', 3],
+    ['3 Schlafzimmer', null],
+    ['2 bis 4 Zimmer', null],
+    ['Unten liegen 2 Zimmer und oben 3 Zimmer mit Bad', null],
+  ])('reads %j as %s', (text, rooms) => {
+    expect(parseListingText(`${text}\nKaufpreis: 200.000 €`)).toMatchObject({
+      rooms,
+    });
+  });
+});
+
+describe('address', () => {
+  test.each([
+    [
+      'Karl-Heine-Str. 12a, 04229 Leipzig',
+      'Karl-Heine-Str. 12a',
+      '04229',
+      'Leipzig',
+    ],
+    [
+      'Alte Leipziger Straße 5\n60311 Frankfurt am Main',
+      'Alte Leipziger Straße 5',
+      '60311',
+      'Frankfurt am Main',
+    ],
+    [
+      'Adresse: Am Reiherhof 5-7, D-06114 Halle (Saale)',
+      'Am Reiherhof 5-7',
+      '06114',
+      'Halle (Saale)',
+    ],
+    [
+      'Straße: Möwenweg 4\nPLZ: 04229\nOrt: Leipzig',
+      'Möwenweg 4',
+      '04229',
+      'Leipzig',
+    ],
+    ['Plagwitz, Leipzig (04229)', null, '04229', 'Leipzig'],
+    ['Etage 2\n61348 Bad Homburg - Gonzenheim', null, '61348', 'Bad Homburg'],
+    ['Möwengasse 3, 1100 Wien', 'Möwengasse 3', '1100', 'Wien'],
+    ['Kranich Immobilien GmbH\nReiherweg 2\n04109 Leipzig', null, null, null],
+    ['Objekt-Nr. 50683 Stadtvilla', null, null, null],
+    ['Provision 12000 Euro', null, null, null],
+  ])('reads %j', (text, street, zip, city) => {
+    expect(parseListingText(`${text}\nKaufpreis: 200.000 €`)).toMatchObject({
+      street,
+      zip,
+      city,
+    });
+  });
+
+  test('ignores the address in a signature', () => {
+    expect(
+      parseListingText(
+        'Kaufpreis: 200.000 €\nViele Grüße\nJana Brandt\nVertrieb\nReiherweg 2\n04109 Leipzig',
+      ),
+    ).toMatchObject({ street: null, zip: null, city: null });
+  });
+});
+
+test('reads an e-mail below the greeting of the person who forwarded it', () => {
+  expect(
+    parseListingText('Schau mal.\nViele Grüße\nTom\n\nKaufpreis: 200.000 €'),
+  ).toMatchObject({ price: 200_000 });
+});
+
+test('returns null for text without a property', () => {
+  expect(parseListingText('Hallo Lena, treffen wir uns um 14 Uhr?')).toBeNull();
+});
+
+test('throws for no sequence of fragments', () => {
+  const fragments = Object.keys(FIXTURES).flatMap(name =>
+    readFixture(name).split(/(\s)/),
+  );
+  const fragment = fc.oneof(
+    fc.constantFrom(...fragments),
+    fc.string({ unit: 'binary', maxLength: 3 }),
+  );
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 80, size: 'max' }), parts => {
+      expect(() => parseListingText(parts.join(''))).not.toThrow();
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});

@@ -5,14 +5,14 @@ process.env.TZ = 'Europe/Berlin';
 export default defineConfig({
   test: {
     globals: true,
+    // Worker threads inherit this, and load their TypeScript entry with it.
+    execArgv: ['--import', 'tsx'],
     projects: [
       {
         extends: true,
         test: {
           name: 'node',
           include: ['{packages,server,dev,test/system}/**/*.test.ts'],
-          // Worker threads inherit this, and load their TypeScript entry with it.
-          execArgv: ['--import', 'tsx'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

@@ -14,6 +14,7 @@ import {
 } from './features/listing-import';
 import { spreadsheetRoutes } from './features/spreadsheet';
 import { syncRoutes } from './features/sync';
+import { closeConnectionsOnShutdown } from './http/closeConnectionsOnShutdown';
 import { handleError } from './http/handleError';
 import { HttpError } from './http/HttpError';
 import { createLoggerOptions, type LogOptions } from './http/logging';
@@ -61,6 +62,7 @@ export function createServer(
     );
   });
   requireAccessToken(server, context);
+  closeConnectionsOnShutdown(server);
 
   server.register(healthRoutes, context);
   server.register(authRoutes, context);

@@ -14,8 +14,11 @@ export function normalizePhoneNumber(text: string | null): string | null {
   if (text === null || !COMPLETE_NUMBER_PATTERN.test(removeSeparators(text))) {
     return null;
   }
-  const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  const phoneNumber = parsePhoneNumberFromString(
+    text.replace(/^49/, '+49'),
+    DEFAULT_COUNTRY,
+  );
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
 /** Returns the digits that the national and international spellings share. text may be incomplete. */

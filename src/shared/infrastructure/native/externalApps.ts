@@ -55,11 +55,11 @@ async function shareMessage({
       { title: subject, message: body },
       { subject },
     );
-    // Android resolves as soon as its chooser opens.
-    if (Platform.OS === 'android') {
-      return 'opened';
+    if (action === Share.dismissedAction) {
+      return 'dismissed';
     }
-    return action === Share.sharedAction ? 'completed' : 'dismissed';
+    // Android resolves as soon as its chooser opens.
+    return Platform.OS === 'android' ? 'opened' : 'completed';
   } catch {
     return 'failed';
   }

@@ -21,6 +21,7 @@ export function NoContactMatches() {
 export function ContactsEmptyState({
   type,
   isSearching,
+  otherTypeMatchCount,
   openForm,
 }: ContactsViewModel) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export function ContactsEmptyState({
     return <FirstSyncState />;
   }
   if (isSearching) {
-    return <NoContactMatches />;
+    return otherTypeMatchCount === 0 && <NoContactMatches />;
   }
   return (
     <EmptyState

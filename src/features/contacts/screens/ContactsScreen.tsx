@@ -49,12 +49,14 @@ export function ContactsScreen() {
           </CardListItem>
         )}
       />
-      <IconButton
-        icon={Plus}
-        variant="floating"
-        label={t('contacts.add')}
-        onPress={viewModel.openForm}
-      />
+      {(viewModel.sections.length > 0 || viewModel.isSearching) && (
+        <IconButton
+          icon={Plus}
+          variant="floating"
+          label={t('contacts.add')}
+          onPress={viewModel.openForm}
+        />
+      )}
     </Screen>
   );
 }

@@ -47,8 +47,8 @@ export function SendMessageScreen({ route }: ScreenProps<'SendMessage'>) {
             onPress={viewModel.addAddress}
           />
         )}
-        <MessageCard {...draft} />
         <PlaceholderInputs {...draft.text} />
+        <MessageCard {...draft} />
       </ScreenContent>
       <ScreenFooter>
         <SendActions {...viewModel} />

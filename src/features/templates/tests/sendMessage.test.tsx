@@ -12,6 +12,7 @@ import {
   buildProperty,
   buildTemplate,
 } from '../../../../test/factories';
+import { TEST_NOW } from '../../../../test/fakes/fakeClock';
 
 const agent = buildContact({
   email: 'jana@example.org',
@@ -135,4 +136,40 @@ it('greets the new recipient in an edited text', async () => {
   expect(
     screen.getByText('Hello Helga Voigt, is Monday fine?'),
   ).toBeOnTheScreen();
+});
+
+it('fills and logs an assistant draft once the user has chosen its property', async () => {
+  const { api, readRecords, enterForeground } = await renderApp({
+    account: { aiConsentAt: TEST_NOW },
+    contact: [agent],
+    property: [property],
+  });
+  api.setHandler('POST /assistant', () => ({
+    answer: '',
+    sources: [],
+    draft: 'Dear {contact_name}',
+    proposedAction: null,
+  }));
+  await selectTab('Assistant');
+  await fillField('Your question', 'Draft a greeting');
+  await pressButton('Send question');
+  await pressButton('Send');
+
+  await pressButton(/Choose a property/);
+  await pressButton(new RegExp(property.title));
+  await pressButton('Open in Mail');
+  await enterForeground();
+
+  expect(await readRecords('historyEntry')).toMatchObject([
+    { propertyId: property.id, text: 'Dear Jana Brandt' },
+  ]);
+});
+
+it('lets the user confirm the send when the app never left the foreground', async () => {
+  const { readRecords } = await openMessage();
+  await pressButton('Open in Mail');
+
+  await pressButton('I have sent it');
+
+  expect(await readRecords('historyEntry')).toHaveLength(1);
 });

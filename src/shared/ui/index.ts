@@ -35,6 +35,7 @@ export * from './layout/NavigationBar';
 export * from './layout/Screen';
 export * from './layout/Sheet';
 export * from './layout/TabHeader';
+export * from './layout/useIsNarrowScreen';
 export * from './primitives/Icon';
 export * from './primitives/Spinner';
 export * from './primitives/Text';

@@ -14,6 +14,7 @@ import { createNativeFileService } from '../../shared/infrastructure/native/file
 import { createNativeNotifier } from '../../shared/infrastructure/native/notifier';
 import { keychainTokenStore } from '../../shared/infrastructure/native/tokenStore';
 import { NativeWebPage } from '../../shared/infrastructure/native/WebPage';
+import { DEVICE_STORAGE_NAME } from '../../shared/infrastructure/storageNames';
 import type { AppConfig, Services } from '../../shared/ports';
 
 export function createNativeServices(config: AppConfig): Services {
@@ -25,7 +26,7 @@ export function createNativeServices(config: AppConfig): Services {
     tokenStore: keychainTokenStore,
     connectivity: createNetInfoConnectivity(config.apiUrl),
     clipboard: Clipboard,
-    notifier: createNativeNotifier(),
+    notifier: createNativeNotifier(createAsyncStorage(DEVICE_STORAGE_NAME)),
     billingService: createNativeBillingService(),
     appleAuth: createNativeAppleAuth(),
     externalApps: createNativeExternalApps(),

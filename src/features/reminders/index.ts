@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+export { NotificationPermissionBanner } from './components/NotificationPermissionBanner';
+export { ReminderHint } from './components/ReminderHint';
+export { ReminderScheduler } from './components/ReminderScheduler';
+export { ReminderSettingsGroup } from './components/ReminderSettingsGroup';
 export { reminderRoutes } from './routes';
-export const ReminderScheduler: ComponentType = () => null;
-export const ReminderSettingsGroup: ComponentType = () => null;

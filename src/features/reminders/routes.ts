@@ -1,3 +1,15 @@
-import type { RouteDefinition } from '../../shared/navigation';
+import { defineRoute } from '../../shared/navigation';
+import { QuietHoursSheet } from './screens/QuietHoursSheet';
+import { ReminderFrequencySheet } from './screens/ReminderFrequencySheet';
 
-export const reminderRoutes: RouteDefinition[] = [];
+declare module '../../shared/navigation/routes' {
+  interface RouteParams {
+    QuietHoursSheet: undefined;
+    ReminderFrequencySheet: undefined;
+  }
+}
+
+export const reminderRoutes = [
+  defineRoute('QuietHoursSheet', 'sheet', QuietHoursSheet),
+  defineRoute('ReminderFrequencySheet', 'sheet', ReminderFrequencySheet),
+];

@@ -1,2 +1,1 @@
-import type { ComponentType } from 'react';
-export const AgendaScreen: ComponentType = () => null;
+export { AgendaScreen } from './screens/AgendaScreen';

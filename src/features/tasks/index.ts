@@ -15,5 +15,6 @@ export {
   type DueState,
 } from './domain/dueState';
 export { formatDueTime, getTaskTitle } from './domain/taskText';
+export { useCompleteTask } from './hooks/useCompleteTask';
 export { useDueTasks } from './hooks/useDueTasks';
 export { taskRoutes } from './routes';

@@ -5,9 +5,15 @@ export const scenes: Scene[] = [
     account: 'premium',
     async run({ t, captureScreen, locateRole, setOffline, pressButton }) {
       await captureScreen('due-tasks');
+      await locateRole(
+        'button',
+        new RegExp(`^${t('common.statuses.negotiating')}:`),
+      ).scrollIntoViewIfNeeded();
+      await captureScreen('pipeline-summary');
       await setOffline(true);
       await locateRole('checkbox', /./).click();
       await captureScreen('offline-with-undo');
+      await pressButton(t('common.undo'));
       await pressButton(new RegExp(t('common.offline')));
       await captureScreen('sync-offline');
     },

@@ -9,6 +9,7 @@ import {
   STATUS_TONES,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '../../../shared/ui';
 import type { DashboardViewModel } from '../hooks/useDashboardViewModel';
 
@@ -18,6 +19,7 @@ export function PipelineSummary({
   openPipeline,
 }: DashboardViewModel) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const activeCount = ACTIVE_STATUSES.reduce(
     (sum, status) => sum + statusCounts[status],
     0,
@@ -49,12 +51,13 @@ export function PipelineSummary({
             ),
           )}
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-row flex-wrap justify-between gap-y-1">
           {ACTIVE_STATUSES.map(status => (
             <Touchable
               key={status}
               aria-label={`${t(`common.statuses.${status}`)}: ${statusCounts[status]}`}
               onPress={() => openPipeline(status)}
+              className={isNarrow ? 'w-1/2' : ''}
             >
               <Text variant="figure">{statusCounts[status]}</Text>
               <View className="flex-row items-center gap-1.5">

@@ -1,4 +1,9 @@
-import type { RecordWrite, TaskFields, UpdateFields } from '@giebel/core';
+import {
+  isPropertyArchived,
+  type RecordWrite,
+  type TaskFields,
+  type UpdateFields,
+} from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
 import type { UseCaseContext } from '../../../shared/context';
 
@@ -42,6 +47,19 @@ export function setTaskDone(
     done,
     doneAt: done ? context.clock.now().toISOString() : null,
   });
+}
+
+/** True for an active property that has no open task. */
+export function isNextStepMissing(
+  { store }: UseCaseContext,
+  propertyId: string,
+): boolean {
+  const property = store.getRecord('property', propertyId);
+  return (
+    property !== undefined &&
+    !isPropertyArchived(property) &&
+    store.listChildren('task', propertyId).every(task => task.done)
+  );
 }
 
 export function deleteTask(

@@ -1,29 +1,53 @@
 import type { Task } from '@giebel/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { useNow } from '../../../shared/context';
 import { useFormatters } from '../../../shared/i18n';
-import { Badge, Text, Touchable, useTheme } from '../../../shared/ui';
+import {
+  Badge,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+  useTheme,
+} from '../../../shared/ui';
 import { getDayBounds, getDueState } from '../domain/dueState';
 import { formatDueTime, getTaskTitle } from '../domain/taskText';
 import { useCompleteTask } from '../hooks/useCompleteTask';
 
-interface TaskRowProps {
+interface TaskRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   task: Task;
   subtitle: string;
+  /** Shows the time instead of the day, for a row below a day's heading. */
+  isDayHidden?: boolean;
+  /** An IconButton beside the pressable area. */
+  trailing?: ReactNode;
   onPress(): void;
 }
 
-export function TaskRow({ task, subtitle, onPress }: TaskRowProps) {
+export function TaskRow({
+  task,
+  subtitle,
+  isDayHidden,
+  trailing,
+  ...touchableProps
+}: TaskRowProps) {
   const { t } = useTranslation();
   const now = useNow();
   const formatters = useFormatters();
   const { tones } = useTheme();
   const completeTask = useCompleteTask();
+  // On a narrow screen, a long word in the title also needs the width above trailing.
+  const isStacked = useIsNarrowScreen() && Boolean(trailing);
   const title = getTaskTitle(t, task);
   const isOverdue = getDueState(task.dueAt, getDayBounds(now)) === 'overdue';
-  const dueText = formatDueTime(formatters, task.dueAt, now);
+  const dueText = isDayHidden
+    ? formatters.formatTime(task.dueAt)
+    : formatDueTime(formatters, task.dueAt, now);
   return (
     <View className="flex-row bg-card">
       <Touchable
@@ -39,25 +63,43 @@ export function TaskRow({ task, subtitle, onPress }: TaskRowProps) {
         />
       </Touchable>
       <Touchable
-        onPress={onPress}
-        className="flex-1 flex-row items-center gap-2 py-2.5 pr-3.5"
+        {...touchableProps}
+        accessibilityHint={t(`tasks.kinds.${task.kind}`)}
+        className={`flex-1 justify-center py-2.5 ${trailing && !isStacked ? 'pr-0' : 'pr-3.5'}`}
       >
-        <View className="flex-1">
-          <Text variant="rowTitle" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
+        <Text
+          variant="rowTitle"
+          numberOfLines={2}
+          android_hyphenationFrequency="normal"
+        >
+          {title}
+        </Text>
+        <View
+          className={`flex-row flex-wrap items-center gap-x-2 ${isStacked ? 'pr-8' : 'pr-0'}`}
+        >
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            className={`shrink grow ${isStacked ? 'basis-full' : 'basis-32'}`}
+          >
             {subtitle}
           </Text>
+          {task.kind === 'viewing' && !isOverdue ? (
+            <Badge tone="accent" icon={KeyRound} label={dueText} />
+          ) : (
+            <Text variant="label" color={isOverdue ? 'danger' : 'secondary'}>
+              {dueText}
+            </Text>
+          )}
         </View>
-        {task.kind === 'viewing' && !isOverdue ? (
-          <Badge tone="accent" icon={KeyRound} label={dueText} />
-        ) : (
-          <Text variant="label" color={isOverdue ? 'danger' : 'secondary'}>
-            {dueText}
-          </Text>
-        )}
       </Touchable>
+      {trailing && (
+        <View
+          className={`justify-center pr-1 ${isStacked ? 'absolute bottom-1 right-0' : ''}`}
+        >
+          {trailing}
+        </View>
+      )}
     </View>
   );
 }

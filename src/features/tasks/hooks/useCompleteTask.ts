@@ -1,23 +1,43 @@
 import type { Task } from '@giebel/core';
 import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../shared/context';
+import { useAppNavigation } from '../../../shared/navigation';
 import { showToast, useAction } from '../../../shared/ui';
-import { setTaskDone } from '../application/taskUseCases';
+import { isNextStepMissing, setTaskDone } from '../application/taskUseCases';
 
-/** Returns a function that completes a task at once and offers Undo. */
+/** Returns a function that completes a task at once, offers Undo, and asks for a next step after the last one. */
 export function useCompleteTask(): (task: Task) => void {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const session = useUserSession();
   const { runAction } = useAction();
-  return task =>
-    runAction(async () => {
-      await setTaskDone(session, task.id, true);
-      showToast({
-        message: t('tasks.completed'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => runAction(() => setTaskDone(session, task.id, false)),
-        },
+
+  function closeNextStepSheet() {
+    const rootStack = navigation.getParent() ?? navigation;
+    if (rootStack.getState().routes.at(-1)?.name === 'NextStepSheet') {
+      rootStack.goBack();
+    }
+  }
+
+  async function completeTask({ id, propertyId }: Task) {
+    await setTaskDone(session, id, true);
+    if (isNextStepMissing(session, propertyId)) {
+      navigation.navigate('NextStepSheet', {
+        propertyId,
+        trigger: 'lastTaskCompleted',
       });
+    }
+    showToast({
+      message: t('tasks.completed'),
+      action: {
+        label: t('common.undo'),
+        onPress: () =>
+          runAction(() =>
+            setTaskDone(session, id, false).then(closeNextStepSheet),
+          ),
+      },
     });
+  }
+
+  return task => runAction(() => completeTask(task));
 }

@@ -80,6 +80,7 @@ export function useTaskViewModel({
     form,
     propertyTitle: property?.title,
     isEditing: task !== undefined,
+    isDone: task?.done ?? false,
     submitForm: () => runAction(form.handleSubmit(saveTask)),
     requestDeletion: () => runAction(confirmDeletion),
   };

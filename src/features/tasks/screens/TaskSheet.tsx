@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button, Field, SegmentedControl, Sheet } from '../../../shared/ui';
+import { ReminderHint } from '../../reminders';
 import { DueDatePicker } from '../components/DueDatePicker';
 import { useTaskViewModel } from '../hooks/useTaskViewModel';
 
 export function TaskSheet({ route }: ScreenProps<'TaskSheet'>) {
   const { t } = useTranslation();
-  const { form, propertyTitle, isEditing, submitForm, requestDeletion } =
-    useTaskViewModel(route.params);
+  const {
+    form,
+    propertyTitle,
+    isEditing,
+    isDone,
+    submitForm,
+    requestDeletion,
+  } = useTaskViewModel(route.params);
   const [kind, dueAt] = form.watch(['kind', 'dueAt']);
   return (
     <Sheet
@@ -54,6 +61,7 @@ export function TaskSheet({ route }: ScreenProps<'TaskSheet'>) {
           isTimeRequired={kind === 'viewing'}
         />
       </Field>
+      {!isDone && <ReminderHint kind={kind} dueAt={dueAt} />}
     </Sheet>
   );
 }

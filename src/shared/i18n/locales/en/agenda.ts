@@ -1,1 +1,25 @@
-export const agenda = {};
+export const agenda = {
+  overdue: 'Overdue',
+  todayCount: '{{count}} today',
+  nothingDue: 'All clear for today',
+  call: 'Call about {{title}}',
+  complete: 'Complete',
+  completeSwipe: 'Done',
+  snooze: 'Snooze by 1 day',
+  snoozeSwipe: '+1 day',
+  snoozeOverdue: 'Snooze until tomorrow',
+  snoozed: 'Moved to {{date}}, {{time}}',
+  plan: 'Plan',
+  planFor: 'Plan: {{title}}',
+  lastContact_zero: 'Last contact today',
+  lastContact_one: 'Last contact yesterday',
+  lastContact_other: 'Last contact {{count}} days ago',
+  added_zero: 'Added today',
+  added_one: 'Added yesterday',
+  added_other: 'Added {{count}} days ago',
+  empty: {
+    title: 'Nothing planned',
+    message: 'Follow-ups and viewings for your properties appear here.',
+    action: 'Add a property',
+  },
+};

@@ -43,6 +43,7 @@ function buildBundle(platform: string): void {
     '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
   execFileSync(
     `node_modules/hermes-compiler/hermesc/${HERMESC_BY_HOST[process.platform]}`,

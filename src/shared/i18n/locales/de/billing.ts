@@ -44,15 +44,16 @@ export const billing: typeof source = {
     counts: 'Anzahl',
   },
   comparisonLabel:
-    '{{title}}. Kostenlos: {{freeValue}}. Premium: {{premiumValue}}.',
+    '{{title}}. Gratis: {{freeValue}}. Premium: {{premiumValue}}.',
   inputKept:
     'Ihre Eingaben bleiben erhalten und werden nach dem Upgrade gespeichert.',
   upgrade: 'Premium freischalten',
   upgradeForPrice: 'Abo für {{displayPrice}} pro Monat',
   activate: 'Premium aktivieren',
   renewalTerms: {
-    appStore: 'Verlängert sich monatlich. Jederzeit im App Store kündbar.',
-    googlePlay: 'Verlängert sich monatlich. Jederzeit bei Google Play kündbar.',
+    appStore: 'Verlängert sich monatlich. Jederzeit im App\u00a0Store kündbar.',
+    googlePlay:
+      'Verlängert sich monatlich. Jederzeit bei Google\u00a0Play kündbar.',
   },
   restore: 'Wiederherstellen',
   restoring: 'Wird geprüft …',

@@ -70,7 +70,7 @@ export const billing = {
     },
     pending: {
       title: 'Payment pending',
-      message: 'Premium starts as soon as the store confirms it.',
+      message: 'Premium starts once it is confirmed.',
     },
     unconfirmed: {
       title: 'Paid, not yet active',

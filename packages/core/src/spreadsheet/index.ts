@@ -1,1 +1,4 @@
-export {};
+export * from './formatCellNumber';
+export * from './headers';
+export * from './protocol';
+export * from './vocabulary';

@@ -1,0 +1,68 @@
+import {
+  findHeaderRowIndex,
+  hasCellContent,
+  HEADER_SEARCH_ROW_COUNT,
+} from '@giebel/core';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { HttpError } from '../../http/HttpError';
+import { checkCellCount, checkRowCount } from './limits';
+
+function decodeText(bytes: Buffer): string {
+  const encoding = chardet.detect(bytes);
+  const text =
+    encoding && iconv.encodingExists(encoding)
+      ? iconv.decode(bytes, encoding)
+      : undefined;
+  if (text === undefined || text.includes('\0')) {
+    throw new HttpError(
+      'unreadable_file',
+      'The body is neither text nor an XLSX workbook',
+    );
+  }
+  return text;
+}
+
+/** Lets Papa Parse guess from the header alone: a title line and decimal commas would mislead it. */
+function getHeaderDelimiter(text: string): string | undefined {
+  const lines = text
+    .split('\n', HEADER_SEARCH_ROW_COUNT)
+    .map(line => Papa.parse<string[]>(line));
+  const headerIndex = findHeaderRowIndex(
+    lines.map(({ data }) => data[0] ?? []),
+  );
+  return headerIndex === undefined
+    ? undefined
+    : lines[headerIndex]?.meta.delimiter;
+}
+
+export function parseCsv(bytes: Buffer): string[][] {
+  // Papa Parse expects one kind of line break per file.
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const rows: string[][] = [];
+  let nonEmptyRowCount = 0;
+  let cellCount = 0;
+  let rowNumber = 0;
+
+  Papa.parse<string[]>(text.replace(/\n$/, ''), {
+    delimiter: getHeaderDelimiter(text),
+    step({ data: row, errors }) {
+      rowNumber += 1;
+      cellCount += row.length;
+      if (errors.some(error => error.type === 'Quotes')) {
+        throw new HttpError(
+          'malformed_csv',
+          `Row ${rowNumber} has an unbalanced quotation mark`,
+        );
+      }
+      if (hasCellContent(row)) {
+        nonEmptyRowCount += 1;
+        checkRowCount(nonEmptyRowCount);
+        checkCellCount(cellCount);
+        rows[rowNumber - 1] = row;
+      }
+    },
+  });
+  return Array.from(rows, (row = []) => row);
+}

@@ -4,7 +4,10 @@ export {
 } from './application/contactUseCases';
 export { ContactsField } from './components/ContactsField';
 export { LinkedContactsCard } from './components/LinkedContactsCard';
-export { normalizePhoneNumber } from './domain/phoneNumber';
+export {
+  getSignificantDigits,
+  normalizePhoneNumber,
+} from './domain/phoneNumber';
 export { useContactPicker } from './hooks/useContactPicker';
 export { useContacts } from './hooks/useContacts';
 export { usePropertyContactActions } from './hooks/usePropertyContactActions';

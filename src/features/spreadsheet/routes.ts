@@ -1,4 +1,6 @@
-import type { RouteDefinition } from '../../shared/navigation';
+import { defineRoute } from '../../shared/navigation';
+import { ImportExportScreen } from './screens/ImportExportScreen';
+import { SpreadsheetImportScreen } from './screens/SpreadsheetImportScreen';
 
 declare module '../../shared/navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,7 @@ declare module '../../shared/navigation/routes' {
   }
 }
 
-export const spreadsheetRoutes: RouteDefinition[] = [];
+export const spreadsheetRoutes = [
+  defineRoute('SpreadsheetImport', 'modal', SpreadsheetImportScreen),
+  defineRoute('ImportExport', 'page', ImportExportScreen),
+];

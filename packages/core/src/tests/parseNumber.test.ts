@@ -35,6 +35,28 @@ describe('parseNumber', () => {
     expect(parseNumber(text, kind)).toEqual({ error: 'ambiguousNumber' });
   });
 
+  it.each([
+    ['245 T€', 245000],
+    ['245,5 TEUR', 245500],
+    ['245k', 245000],
+    ['245 Tsd. €', 245000],
+    ['1,15 Mio. €', 1150000],
+  ])('reads the scaled amount %s as %d', (text, expected) => {
+    expect(parseNumber(text, 'amount')).toEqual({ value: expected });
+  });
+
+  it.each([
+    [',', 1250],
+    ['.', 1.25],
+  ])(
+    'reads 1.250 with the known decimal separator "%s" as %d',
+    (separator, expected) => {
+      expect(parseNumber('1.250', 'measure', separator)).toEqual({
+        value: expected,
+      });
+    },
+  );
+
   it.each(['', 'abc', '-', '1.2.3', '24 90', '1e5', '1.000.00'])(
     'reports "%s" as invalid',
     text => {

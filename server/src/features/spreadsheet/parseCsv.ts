@@ -10,12 +10,11 @@ import { HttpError } from '../../http/HttpError';
 import { checkCellCount, checkRowCount } from './limits';
 
 function decodeText(bytes: Buffer): string {
-  const encoding = chardet.detect(bytes);
-  const text =
-    encoding && iconv.encodingExists(encoding)
-      ? iconv.decode(bytes, encoding)
-      : undefined;
-  if (text === undefined || text.includes('\0')) {
+  // Excel writes Unicode or Windows-1252, which chardet confuses with Windows-1250 in short lists.
+  const detected = chardet.detect(bytes);
+  const encoding = detected?.startsWith('UTF') ? detected : 'windows-1252';
+  const text = iconv.decode(bytes, encoding);
+  if (text.includes('\0')) {
     throw new HttpError(
       'unreadable_file',
       'The body is neither text nor an XLSX workbook',

@@ -17,6 +17,13 @@ const storedThreadSchema = z
   .catch({ messages: [], hasSeenConsent: false });
 type StoredThread = z.infer<typeof storedThreadSchema>;
 
+export async function loadChatMessages(
+  storage: KeyValueStorage,
+): Promise<ChatMessage[]> {
+  const text = await storage.getItem(STORAGE_KEY);
+  return storedThreadSchema.parse(parseJson(text)).messages;
+}
+
 /** The conversation, which exists only in the user's storage on this device. */
 export class ChatThread {
   readonly state = createStore<StoredThread & { isLoaded: boolean }>(() => ({

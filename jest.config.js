@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   '@notifee',
   '@react-native',
   '@react-navigation',
+  'iconv-lite',
   'jest-cucumber',
   'lucide-react-native',
   'nativewind',

@@ -25,9 +25,13 @@ function FieldRow({
   getFieldProps,
 }: DealFiguresViewModel & { names: InputName[] }) {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {names.map(name => (
-        <NumberField key={name} className="flex-1" {...getFieldProps(name)} />
+        <NumberField
+          key={name}
+          className="w-[96px] grow"
+          {...getFieldProps(name)}
+        />
       ))}
     </View>
   );

@@ -13,13 +13,17 @@ export function FigureTable({
 }: DealFiguresViewModel & { rows: FigureRowData[] }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const hasResults = rows.some(({ results }) => results.length > 0);
   return (
     <CardList>
       {columns.length > 0 && (
         <View
           accessible
-          className="flex-row flex-wrap justify-end bg-subtle px-3.5 py-2.5"
+          className="flex-row flex-wrap items-center justify-end bg-subtle px-3.5 py-2.5"
         >
+          <Text variant="caption" className="w-[72px] grow">
+            {hasResults && t('dealFigures.formulaHint')}
+          </Text>
           {columns.map(({ kind, price }) => (
             <View key={kind} className={VALUE_CELL_CLASS_NAME}>
               <Text variant="caption">

@@ -20,7 +20,7 @@ export const analytics: typeof source = {
   stalled: {
     label: 'Stocken',
     title: 'Stockende Objekte',
-    largestStage: 'Die meisten Leads stocken bei „{{stage}}“',
+    largestStage: 'Engpass: {{stage}}',
     unchanged: '{{count}} seit über {{days}} Tagen unverändert',
     none: {
       title: 'Nichts stockt',

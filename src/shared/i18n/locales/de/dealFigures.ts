@@ -48,10 +48,11 @@ export const dealFigures: typeof source = {
     asking: 'Der Kaufpreis erreicht Ihr Ziel',
     offer: 'Ihr Angebot erreicht Ihr Ziel',
   },
+  formulaHint: 'Tippen zeigt die Formel',
   purchaseCosts: 'Erwerbskosten',
   costsHint: 'Geben Sie nur nicht umlagefähige Kosten an.',
   footnote:
-    'Grunderwerbsteuer: Stand {{month}}. Sie können jeden Satz überschreiben. Tippen Sie auf eine Kennzahl, um ihre Formel zu sehen.',
+    'Grunderwerbsteuer: Stand {{month}}. Sie können jeden Satz überschreiben.',
   saveAgain: 'Erneut speichern',
   federalState: 'Bundesland',
   federalStateEffect: 'Bestimmt die Grunderwerbsteuer',

@@ -46,10 +46,10 @@ export const dealFigures = {
     asking: 'The asking price meets your target',
     offer: 'Your offer meets your target',
   },
+  formulaHint: 'Tap for formula',
   purchaseCosts: 'Cost of purchase',
   costsHint: 'Enter only costs that you cannot recover from tenants.',
-  footnote:
-    'Transfer tax rates as of {{month}}. You can overwrite every rate. Tap a figure to see its formula.',
+  footnote: 'Transfer tax rates as of {{month}}. You can overwrite every rate.',
   saveAgain: 'Save again',
   federalState: 'Federal state',
   federalStateEffect: 'Sets the transfer tax rate',

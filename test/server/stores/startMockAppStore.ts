@@ -1,4 +1,3 @@
-import { APPLICATION_ID } from '@giebel/core';
 import Fastify from 'fastify';
 import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
 import { createAppStoreClient } from '../../../server/src/features/billing/appStoreClient';

@@ -66,7 +66,7 @@ export function ActionCard(props: ActionCardProps) {
           )}
         </View>
       </View>
-      {canConfirm && closedTaskCount > 0 && (
+      {state === 'pending' && closedTaskCount > 0 && (
         <FieldMessage
           warning={t('properties.archive.rejected.openTasks', {
             count: closedTaskCount,
@@ -97,7 +97,7 @@ export function ActionCard(props: ActionCardProps) {
         </View>
       )}
       {(state === 'confirmed' || state === 'rejected') && (
-        <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="-my-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
           <Badge
             {...STATE_BADGES[state]}
             label={t(`assistant.action.states.${state}`)}

@@ -78,7 +78,7 @@ function HistoryEntryChip({ id }: { id: string }) {
   return (
     <Chip
       icon={isVisible ? MessageSquareText : Lock}
-      label={`${t(`assistant.sources.channels.${entry.channel}`)}, ${formatDayMonth(entry.at, now)}`}
+      label={`${t(`history.channels.${entry.channel}`)}, ${formatDayMonth(entry.at, now)}`}
       onPress={isVisible ? openEntry : () => openPaywall('history', openEntry)}
     />
   );

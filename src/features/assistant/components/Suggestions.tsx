@@ -3,11 +3,19 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Mic from 'lucide-react-native/icons/mic';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecords } from '../../../shared/context';
-import { CardList, Icon, IconTile, Text, Touchable } from '../../../shared/ui';
+import {
+  CardList,
+  EmptyState,
+  Icon,
+  IconTile,
+  Text,
+  Touchable,
+} from '../../../shared/ui';
 import { selectExampleProperty } from '../domain/exampleProperty';
 import type { AssistantViewModel } from '../hooks/useAssistantViewModel';
 
@@ -29,13 +37,11 @@ export function Suggestions({ canAsk, submitQuestion }: AssistantViewModel) {
     ...(property ? PROPERTY_SUGGESTIONS : []),
   ];
   return (
-    <View className="grow justify-end gap-3">
-      <View className="gap-1">
-        <Text role="heading" variant="heading">
-          {t('assistant.welcome.title')}
-        </Text>
-        <Text color="secondary">{t('assistant.welcome.message')}</Text>
-      </View>
+    <EmptyState
+      icon={Sparkles}
+      title={t('assistant.welcome.title')}
+      message={t('assistant.welcome.message')}
+    >
       <CardList>
         {suggestions.map(({ key, icon, tone }) => {
           const text = t(`assistant.suggestions.${key}`, {
@@ -62,6 +68,6 @@ export function Suggestions({ canAsk, submitQuestion }: AssistantViewModel) {
           {t('assistant.welcome.dictation')}
         </Text>
       </View>
-    </View>
+    </EmptyState>
   );
 }

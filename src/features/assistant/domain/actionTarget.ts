@@ -11,6 +11,7 @@ export function readPropertyTarget(
     property && {
       propertyId,
       propertyTitle: property.title,
+      street: property.street,
       status: property.status,
       openTaskCount: store
         .listChildren('task', propertyId)

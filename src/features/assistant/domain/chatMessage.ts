@@ -9,6 +9,7 @@ import { z } from 'zod';
 const actionTargetSchema = z.object({
   propertyId: z.string(),
   propertyTitle: z.string(),
+  street: z.string(),
   status: z.enum(PROPERTY_STATUSES),
   openTaskCount: z.number(),
   taskNote: z.string().optional(),

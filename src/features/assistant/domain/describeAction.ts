@@ -4,6 +4,8 @@ import type { Formatters } from '../../../shared/i18n';
 import type { NewProperty } from '../../properties';
 import type { ActionTarget } from './chatMessage';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface TextContext {
   t: TFunction;
   formatters: Formatters;
@@ -48,14 +50,21 @@ export function describeAction(
   { op, args }: ProposedAction,
   target: ActionTarget | undefined,
   context: TextContext,
-): { title: string; propertyTitle?: string; change: string } {
+): { title: string; propertyTitle: string; change: string } {
   const { t, formatters, now } = context;
   const title = t(`assistant.action.titles.${op}`, {
     task: target?.taskNote?.trim() || t('tasks.kinds.followup'),
   });
-  const propertyTitle = target?.propertyTitle;
+  // The street tells properties with the same title apart.
+  const propertyTitle = joinPresent(
+    [target?.propertyTitle, target?.street],
+    ' · ',
+  );
   const formatDueAt = (dueAt: string) =>
-    `${formatters.formatWeekdayDate(dueAt, now)}, ${formatters.formatTime(dueAt)}`;
+    `${formatters.formatWeekdayDate(dueAt, now)}, ${formatters.formatTime(dueAt)}`.replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    );
 
   switch (op) {
     case 'createProperty':

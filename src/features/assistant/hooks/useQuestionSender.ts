@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
-import { useUserSession } from '../../../shared/context';
+import { useUserSession, type UserSession } from '../../../shared/context';
 import { getErrorMessage, useLanguage } from '../../../shared/i18n';
 import {
   ApiError,
@@ -12,6 +12,7 @@ import {
 import { useAction } from '../../../shared/ui';
 import { askAssistant } from '../application/askAssistant';
 import type { ChatMessage } from '../domain/chatMessage';
+import { getRemainingRequestCount } from '../domain/quota';
 import type { ChatThread } from '../infrastructure/ChatThread';
 
 export interface Submission {
@@ -22,9 +23,31 @@ export interface Submission {
 }
 
 function describeError(t: TFunction, error: unknown): string {
+  if (hasErrorCode(error, 'quota_exceeded')) {
+    return t('assistant.quota.exhausted');
+  }
   return hasErrorCode(error, 'assistant_unavailable')
     ? t('assistant.errors.unavailable')
     : getErrorMessage(t, error);
+}
+
+/** Refreshes the account after a refusal, and returns whether the screen now shows the reason by itself. */
+async function isExplainedByAccount(
+  session: UserSession,
+  error: unknown,
+): Promise<boolean> {
+  if (
+    !hasErrorCode(error, 'quota_exceeded') &&
+    !hasErrorCode(error, 'consent_required')
+  ) {
+    return false;
+  }
+  await session.refreshAccount();
+  const { aiConsentAt, assistantQuota } = session.getAccount();
+  return (
+    aiConsentAt === null ||
+    getRemainingRequestCount(assistantQuota, session.clock.now()) === 0
+  );
 }
 
 export function useQuestionSender(thread: ChatThread) {
@@ -54,16 +77,11 @@ export function useQuestionSender(thread: ChatThread) {
       AccessibilityInfo.announceForAccessibility(answer.text);
       void session.refreshAccount();
     } catch (error) {
-      if (
-        hasErrorCode(error, 'quota_exceeded') ||
-        hasErrorCode(error, 'consent_required')
-      ) {
-        // The screen shows both states from the account.
-        await session.refreshAccount();
-      } else if (error instanceof ApiError || error instanceof NetworkError) {
-        setFailure({ submission, message: describeError(t, error) });
-      } else {
+      if (!(error instanceof ApiError || error instanceof NetworkError)) {
         throw error;
+      }
+      if (!(await isExplainedByAccount(session, error))) {
+        setFailure({ submission, message: describeError(t, error) });
       }
     } finally {
       setPendingText(undefined);

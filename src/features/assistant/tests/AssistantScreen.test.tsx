@@ -121,6 +121,19 @@ describe('questions', () => {
   });
 });
 
+it('sign-out removes the thread from the device', async () => {
+  const { storage } = await openAssistant();
+  await askQuestion();
+  expect(await storage.getItem('assistantThread')).toContain('Any news?');
+  await selectTab('Dashboard');
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+
+  expect(await storage.getItem('assistantThread')).toBeNull();
+});
+
 describe('an answer', () => {
   it('opens a mentioned property', async () => {
     await openAssistant({

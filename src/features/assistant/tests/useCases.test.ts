@@ -102,6 +102,30 @@ describe('buildAssistantRequest', () => {
     expect(context.totals).toMatchObject({ dueTodayCount: 1, overdueCount: 1 });
   });
 
+  it('keeps room for the tasks of today beside properties with long notes', async () => {
+    const wordyProperties = Array.from({ length: 12 }, (_, index) =>
+      buildProperty({
+        title: index < 6 ? 'Loft' : 'Villa',
+        notes: 'Long text. '.repeat(450),
+      }),
+    );
+    const sources = wordyProperties
+      .slice(6)
+      .map(({ id }) => ({ type: 'property', id }));
+    const dueTask = buildTask({
+      propertyId,
+      dueAt: '2027-01-08T16:00:00+01:00',
+    });
+
+    const { context } = await buildRequest(
+      { property: [...wordyProperties, property], task: [dueTask] },
+      'Apart from the lofts, what is due today?',
+      [buildAnswer({ sources })],
+    );
+
+    expect(context.tasks).toMatchObject([{ id: dueTask.id }]);
+  });
+
   it('includes an old entry of a long history when the question asks about it', async () => {
     const oldEntry = buildHistoryEntry({
       propertyId,

@@ -2,7 +2,9 @@ import { joinPatterns } from './joinPatterns';
 
 export const EMAIL_MARKER = '[email]';
 
-const LOCAL_WORD = /[^\s@<>()[\]{},;:"„“”|/]{1,64}/.source;
+const LOCAL_CHARACTER = /[^\s@<>()[\]{},;:"„“”|/]/.source;
+/** Without it, a long word would be scanned again from each of its characters. */
+const WORD_START = `(?<!${LOCAL_CHARACTER})`;
 const DOMAIN_LABEL = /[\wÀ-ԯ-]{1,63}/.source;
 const TOP_LEVEL_DOMAIN = /[a-zÀ-ԯ]{2,24}/.source;
 const COMMON_TOP_LEVEL_DOMAIN =
@@ -26,17 +28,17 @@ const DOT = joinPatterns(
 
 const LOCAL_PART = joinPatterns(
   /"[^"\n]{1,64}"/,
-  `${LOCAL_WORD}(?:${SPELLED_DOT}${LOCAL_WORD}){0,3}`,
+  `${LOCAL_CHARACTER}+(?:${SPELLED_DOT}${LOCAL_CHARACTER}+){0,3}`,
 );
 const DOMAIN = `(?:${DOMAIN_LABEL}${DOT}){1,6}${TOP_LEVEL_DOMAIN}`;
 
 const AT_PATTERN = /@|[([{< _*-](?:at|ät|aet|et|a)[)\]}> _*-]/i;
 const ADDRESS_PATTERN = new RegExp(
-  `${LOCAL_PART}(?:${AT_SIGN}${DOMAIN}|@(?=[a-z])${DOMAIN_LABEL})`,
+  `${WORD_START}(?:${LOCAL_PART}(?:${AT_SIGN}${DOMAIN}|@(?=[a-z])${DOMAIN_LABEL}))+`,
   'gi',
 );
 const SPOKEN_ADDRESS_PATTERN = new RegExp(
-  `(${LOCAL_PART})${AT_WORD}(?!www\\.)(${DOMAIN})`,
+  `${WORD_START}(${LOCAL_PART})${AT_WORD}(?!www\\.)(${DOMAIN})`,
   'gi',
 );
 const COMMON_DOMAIN_PATTERN = new RegExp(`\\W${COMMON_TOP_LEVEL_DOMAIN}`, 'i');

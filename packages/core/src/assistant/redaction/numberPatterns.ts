@@ -32,17 +32,21 @@ const STANDALONE_FIGURE = joinPatterns(
   SHORT_DATE, // 08.01., 08.01.27
   `${DAY}\\.(?= ?[-–/] ?${DAY}\\.${MONTH}\\.)`, // 01.-05.02.
   `${MONTH}[./]${YEAR}(?![ -]\\d{2,4}(?![./,]?\\d| ?(?:€|m²|qm)))`, // 03/2027, unlike Vienna's 01/2027 123
-  `${HOUR}\\.[0-5]\\d ?[-–] ?${HOUR}\\.[0-5]\\d${NUMBER_END}`, // 09.00-12.30
+  `${DAY}\\.[0-5]\\d${NUMBER_END}`, // 09.30, 08.01
+  `${YEAR} ?[-–/] ?${YEAR}`, // 2019-2024
   `0\\.\\d+${NUMBER_END}`, // 0.0357142
 );
 
 const TIGHT_SEPARATOR = /[./\\_*·•~'()\u2010-\u2015\u2212-]{1,3}/.source;
 const LOOSE_SEPARATOR = /[\s./\\_*·•|~()[\]\u2010-\u2015\u2212-]{1,6}/.source;
 
+/** Unlike a ZIP code, it never stands alone, so the digits after it belong to the number. */
+const SHORT_AREA_CODE = `0[1-9]\\d\\d?(?:,|${LOOSE_SEPARATOR})`;
+
 /** Matches a figure, or else captures a run of digit groups. */
 export const NUMBER_PATTERN = new RegExp(
   `(?=[\\d+(])(?:\\+? ?${FIGURE}|${STANDALONE_FIGURE}|(` +
-    `(?:\\((?=[+\\d -]{1,9}\\)))?(?:\\+{1,2} ?\\(?)?\\d+` +
+    `(?:\\((?=[+\\d -]{1,9}\\)))?(?:\\+{1,2} ?\\(?|${SHORT_AREA_CODE})?\\d+` +
     `(?:${TIGHT_SEPARATOR}\\d+|${LOOSE_SEPARATOR}(?!${FIGURE})\\d+){0,40}))`,
   'gi',
 );

@@ -23,9 +23,14 @@ const LABEL_SUFFIX =
   /(?:[\s.(-]{0,3}(?:nr|no|nummer|number|privat|büro|office|home|work|ist|is|lautet|unter))*/
     .source;
 const LABEL_PATTERN = new RegExp(`${LABEL}${LABEL_SUFFIX}[\\s.:=/#()-]*$`, 'i');
-/** These words also precede prices, so they only count before a number that is not round. */
-const PHRASE_PATTERN =
-  /(?:\b(?:call|ring|reach|dial|text)|ruf|erreich|melde|nummer|number|kontakt|büro|privat|zentrale)[^\d\n[\]]*$/i;
+const PHRASE_START =
+  /(?:\b(?:call|ring|reach|dial|text)|ruf|erreich|melde|nummer|number|kontakt|büro|privat|zentrale)\w*/
+    .source;
+const PHRASE_END =
+  /(?:[^\d\n[\]]*(?:\b(?:unter|ist|lautet|an|on|at|is|me|her|him)|:))?\s*$/
+    .source;
+/** Such a phrase can also precede a price, so it only counts before a number that is not round. */
+const PHRASE_PATTERN = new RegExp(PHRASE_START + PHRASE_END, 'i');
 
 const PREFIX_PATTERN = /(?<!\d\.?)\(?(?:\+|0(?!00))/;
 const LEADING_ZIP_PATTERN = /^\d{5}\s\D*?(?=\(?0(?:\D*\d){9})/;
@@ -76,16 +81,19 @@ function followsCue(digits: string, precedingText: string): boolean {
   );
 }
 
+function isCompleteNumber(text: string): boolean {
+  const nationalNumber = text
+    .replace(/[^+\d]/g, '')
+    .replace(DIALLING_PREFIX_PATTERN, '');
+  return nationalNumber.length >= COMPLETE_DIGIT_COUNT;
+}
+
 /** Returns the length of the first number in run, which may continue with a ZIP code, a price or a new line. */
 function findNumberEnd(run: string): number {
   for (const { index } of run.matchAll(/(?<=\d)\D/g)) {
-    const nationalNumber = run
-      .slice(0, index)
-      .replace(/[^+\d]/g, '')
-      .replace(DIALLING_PREFIX_PATTERN, '');
     if (
-      nationalNumber.length >= COMPLETE_DIGIT_COUNT &&
-      RUN_TAIL_PATTERN.test(run.slice(index))
+      RUN_TAIL_PATTERN.test(run.slice(index)) &&
+      isCompleteNumber(run.slice(0, index))
     ) {
       return index;
     }

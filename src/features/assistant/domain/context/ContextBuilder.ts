@@ -13,6 +13,8 @@ import { truncateText } from './truncateText';
 /** Characters of JSON. With the server's short ids, they make about 12,000 tokens. */
 export const CONTEXT_BUDGET = 40_000;
 
+export const EXCERPT_LENGTH = 600;
+
 const MAX_TASK_NOTE_LENGTH = 300;
 const MAX_TEMPLATE_LENGTH = 1500;
 
@@ -44,11 +46,11 @@ export class ContextBuilder {
   addSection<Item>(
     budgetShare: number,
     items: readonly Item[],
-    addItem: (item: Item, index: number) => boolean,
+    addItem: (item: Item) => boolean,
   ): void {
     const sizeLimit = this.size + budgetShare * CONTEXT_BUDGET;
-    for (const [index, item] of items.entries()) {
-      if (this.size >= sizeLimit || !addItem(item, index)) {
+    for (const item of items) {
+      if (this.size >= sizeLimit || !addItem(item)) {
         return;
       }
     }
@@ -65,14 +67,19 @@ export class ContextBuilder {
 
   addPropertyDetail(
     property: Property,
+    maxNotesLength: number,
     focus?: ContextProperty['focus'],
   ): boolean {
+    if (this.records.properties.get(property.id)?.notes !== undefined) {
+      return true;
+    }
     return (
       property.contactIds.every(contactId => this.addContact(contactId)) &&
       this.setRecord('properties', property.id, {
         ...describeProperty(property),
+        notes: truncateText(property.notes, maxNotesLength),
         hasOpenTask: this.hasOpenTask(property),
-        focus: this.records.properties.get(property.id)?.focus ?? focus,
+        focus,
       })
     );
   }

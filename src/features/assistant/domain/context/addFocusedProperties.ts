@@ -1,7 +1,6 @@
 import {
   compareTimestamps,
   containsSearchTerm,
-  MAX_MESSAGE_LENGTH,
   normalizeSearchText,
   sortNewestFirst,
   type ContextProperty,
@@ -10,9 +9,11 @@ import {
   type Task,
 } from '@giebel/core';
 import type { RecordStore } from '../../../../shared/infrastructure';
-import type { ContextBuilder } from './ContextBuilder';
-
-export const EXCERPT_LENGTH = 600;
+import {
+  CONTEXT_BUDGET,
+  EXCERPT_LENGTH,
+  type ContextBuilder,
+} from './ContextBuilder';
 
 const MAX_TASK_COUNT = 5;
 const MAX_KEY_ENTRY_COUNT = 3;
@@ -58,8 +59,13 @@ export function addFocusedProperties(
   store: RecordStore,
   { properties, focus, historyShare, terms }: FocusGroup,
 ): void {
+  const propertyShare = historyShare / properties.length;
+  const maxKeyTextLength = Math.max(
+    EXCERPT_LENGTH,
+    (propertyShare * CONTEXT_BUDGET) / 2,
+  );
   for (const property of properties) {
-    builder.addPropertyDetail(property, focus);
+    builder.addPropertyDetail(property, maxKeyTextLength, focus);
     sortByRelevance(store.listChildren('task', property.id))
       .slice(0, MAX_TASK_COUNT)
       .forEach(builder.addTask);
@@ -68,16 +74,11 @@ export function addFocusedProperties(
       store.listChildren('historyEntry', property.id),
     );
     const keyEntries = selectKeyEntries(entries, terms);
-    builder.addSection(
-      historyShare / properties.length,
-      [...keyEntries, ...entries],
-      (entry, index) =>
-        builder.addHistoryEntry(
-          entry,
-          focus && index < keyEntries.length
-            ? MAX_MESSAGE_LENGTH / properties.length
-            : EXCERPT_LENGTH,
-        ),
+    builder.addSection(propertyShare, [...keyEntries, ...entries], entry =>
+      builder.addHistoryEntry(
+        entry,
+        keyEntries.includes(entry) ? maxKeyTextLength : EXCERPT_LENGTH,
+      ),
     );
   }
 }

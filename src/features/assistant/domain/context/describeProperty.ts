@@ -50,7 +50,6 @@ export function describeProperty(property: Property): ContextProperty {
   return {
     ...summarizeProperty(property),
     zip: property.zip || undefined,
-    notes: property.notes || undefined,
     contactIds: property.contactIds,
     createdAt: property.createdAt,
     monthlyRent: property.monthlyRent ?? undefined,

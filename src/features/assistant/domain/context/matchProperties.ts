@@ -111,23 +111,26 @@ export function matchProperties(
 
   const index = listNamedProperties(store);
   const table = new ScoreTable(index.length);
-  for (const phrase of listPhrases(terms)) {
-    table.addMatches(findByPhrase(index, phrase));
+  const words = terms.filter(term => !SHORT_NUMBER_PATTERN.test(term));
+  const exactPhrases: string[] = [];
+  for (const phrase of [...listPhrases(terms), ...words]) {
+    if (table.addMatches(findByPhrase(index, phrase))) {
+      exactPhrases.push(phrase);
+    }
   }
   const unmatchedTerms: string[] = [];
-  for (const term of terms.filter(word => !SHORT_NUMBER_PATTERN.test(word))) {
+  for (const word of words) {
     const hasMatch =
-      table.addMatches(findByPhrase(index, term)) ||
-      table.addMatches(findBySimilarWord(index, term), INEXACT_MATCH_WEIGHT);
-    if (!hasMatch && term.length >= MIN_FULL_TEXT_TERM_LENGTH) {
-      unmatchedTerms.push(term);
+      exactPhrases.includes(word) ||
+      table.addMatches(findBySimilarWord(index, word), INEXACT_MATCH_WEIGHT);
+    if (!hasMatch && word.length >= MIN_FULL_TEXT_TERM_LENGTH) {
+      unmatchedTerms.push(word);
     }
   }
 
   const nameMatches = table.rankMatches();
-  const isNamed =
-    nameMatches.best.length > 0 && nameMatches.best.length <= MAX_FOCUS_COUNT;
-  if (isNamed || unmatchedTerms.length === 0) {
+  const isIdentified = exactPhrases.length > 0 && nameMatches.best.length === 1;
+  if (isIdentified || unmatchedTerms.length === 0) {
     return nameMatches;
   }
   const longestTerms = unmatchedTerms

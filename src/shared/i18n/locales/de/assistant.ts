@@ -75,12 +75,6 @@ export const assistant: typeof source = {
   },
   sources: {
     showAll: 'Alle {{count}} Quellen',
-    channels: {
-      email: 'E-Mail',
-      phone: 'Anruf',
-      message: 'Nachricht',
-      other: 'Eintrag',
-    },
   },
   draft: {
     title: 'Entwurf',

@@ -72,12 +72,6 @@ export const assistant = {
   },
   sources: {
     showAll: 'All {{count}} sources',
-    channels: {
-      email: 'E-mail',
-      phone: 'Call',
-      message: 'Message',
-      other: 'Entry',
-    },
   },
   draft: {
     title: 'Draft',

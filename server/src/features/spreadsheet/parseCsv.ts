@@ -9,9 +9,26 @@ import Papa from 'papaparse';
 import { HttpError } from '../../http/HttpError';
 import { checkCellCount, checkRowCount } from './limits';
 
+const SAMPLE_BYTE_COUNT = 32 * 1024;
+const MAX_ASCII_BYTE = 0x7f;
+// Captures a quoted cell, whose line breaks are content.
+const LINE_BREAK_PATTERN = /("[^"]*")|\r\n?/g;
+
+/** chardet takes seconds for megabytes, so it gets the part where the encodings start to differ. */
+function getEncodingSample(bytes: Buffer): Buffer {
+  const index = Math.max(
+    0,
+    bytes.findIndex(byte => byte > MAX_ASCII_BYTE),
+  );
+  return bytes.subarray(
+    index - (index % SAMPLE_BYTE_COUNT),
+    index + SAMPLE_BYTE_COUNT,
+  );
+}
+
 function decodeText(bytes: Buffer): string {
   // Excel writes Unicode or Windows-1252, which chardet confuses with Windows-1250 in short lists.
-  const detected = chardet.detect(bytes);
+  const detected = chardet.detect(getEncodingSample(bytes));
   const encoding = detected?.startsWith('UTF') ? detected : 'windows-1252';
   const text = iconv.decode(bytes, encoding);
   if (text.includes('\0')) {
@@ -38,7 +55,10 @@ function getHeaderDelimiter(text: string): string | undefined {
 
 export function parseCsv(bytes: Buffer): string[][] {
   // Papa Parse expects one kind of line break per file.
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(
+    LINE_BREAK_PATTERN,
+    (_match, quotedCell?: string) => quotedCell ?? '\n',
+  );
   const rows: string[][] = [];
   let nonEmptyRowCount = 0;
   let cellCount = 0;
@@ -46,6 +66,7 @@ export function parseCsv(bytes: Buffer): string[][] {
 
   Papa.parse<string[]>(text.replace(/\n$/, ''), {
     delimiter: getHeaderDelimiter(text),
+    newline: '\n',
     step({ data: row, errors }) {
       rowNumber += 1;
       cellCount += row.length;

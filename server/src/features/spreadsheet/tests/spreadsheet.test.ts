@@ -57,12 +57,23 @@ describe('POST /import/spreadsheet with CSV', () => {
     expect(response.json().rows[0]).toEqual(['Objekt', 'm²']);
   });
 
+  it.each(['utf-8', 'windows-1252'])(
+    'reads %s whose first umlaut comes after 100 kB',
+    async encoding => {
+      const response = await uploadFile(
+        iconv.encode(`${'Loft;Chemnitz\n'.repeat(8000)}Loft;Köln`, encoding),
+      );
+
+      expect(response.json().rows.at(-1)).toEqual(['Loft', 'Köln']);
+    },
+  );
+
   it('reads quoted commas, quotation marks and line breaks', async () => {
     const response = await uploadFile(
       'Title,Notes\n"Loft, top","A ""gem""\r\nCall"',
     );
 
-    expect(response.json().rows[1]).toEqual(['Loft, top', 'A "gem"\nCall']);
+    expect(response.json().rows[1]).toEqual(['Loft, top', 'A "gem"\r\nCall']);
   });
 
   it('finds the delimiter despite a title line and decimal commas', async () => {

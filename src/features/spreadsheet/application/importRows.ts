@@ -63,14 +63,15 @@ function buildRowWrites(
 }
 
 /**
- * Commits rows in batches and never splits a row. After a failure, the rows written so far are
- * complete, and a second attempt recognizes them as duplicates.
+ * Commits rows in batches, never splitting a row, and returns how many it wrote. After a failure or
+ * an abort, a second attempt recognizes the written rows as duplicates.
  */
 export async function importRows(
   context: UseCaseContext,
   rows: NewRow[],
   onProgress: (importedRowCount: number) => void,
-): Promise<void> {
+  signal?: AbortSignal,
+): Promise<number> {
   const remainingCount = getRemainingPropertyCount(context);
   if (rows.length > remainingCount) {
     throw new PropertyLimitError(
@@ -84,10 +85,14 @@ export async function importRows(
     if (batch.length + writes.length > MAX_KEYS_PER_CALL) {
       await context.store.commitWrites(batch);
       onProgress(rowIndex);
+      if (signal?.aborted) {
+        return rowIndex;
+      }
       batch = [];
     }
     batch.push(...writes);
   }
   await context.store.commitWrites(batch);
   onProgress(rows.length);
+  return rows.length;
 }

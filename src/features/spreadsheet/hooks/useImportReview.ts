@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../shared/context';
 import { useDiscardGuard } from '../../../shared/forms';
@@ -27,19 +27,24 @@ export function useImportReview(spreadsheet: Spreadsheet) {
   const [progress, setProgress] = useState<ImportProgress>();
   const releaseGuard = useDiscardGuard(sheetMapping.isEdited && !progress);
 
+  const abortControllerRef = useRef<AbortController>(undefined);
+  // Closing the screen stops the import after the current batch.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
   async function writeRows(rows: NewRow[]) {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     const reportProgress = (importedCount: number) =>
       setProgress({ importedCount, totalCount: rows.length });
     reportProgress(0);
     try {
-      await importRows(session, rows, reportProgress);
+      const count = await importRows(session, rows, reportProgress, signal);
+      showToast({ message: t('spreadsheet.imported', { count }) });
     } catch (error) {
       setProgress(undefined);
       throw error;
     }
-    showToast({ message: t('spreadsheet.imported', { count: rows.length }) });
-    // The import continues if the user closes the screen.
-    if (navigation.isFocused()) {
+    if (!signal.aborted) {
       releaseGuard();
       navigation.popTo('Tabs', { screen: 'Pipeline' });
     }

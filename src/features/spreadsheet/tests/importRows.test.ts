@@ -41,6 +41,19 @@ describe('importing', () => {
     expect(onProgress.mock.calls).toEqual([[249], [300]]);
   });
 
+  it('stops after the current batch when aborted', async () => {
+    const context = await createUseCaseContext();
+
+    await importSheet(
+      context,
+      buildLargeSheet(300),
+      jest.fn(),
+      AbortSignal.abort(),
+    );
+
+    expect(countRecords(context)).toEqual([249, 1, 249]);
+  });
+
   it('completes an interrupted import on the next attempt', async () => {
     const context = await createUseCaseContext();
     const failNextWrite = jest.fn(() =>

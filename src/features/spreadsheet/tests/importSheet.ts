@@ -9,12 +9,13 @@ export async function importSheet(
   context: UseCaseContext,
   sheet: Worksheet,
   onProgress = jest.fn(),
+  signal?: AbortSignal,
 ) {
   const plan = planImport(readSheet(sheet), {
     properties: context.store.listRecords('property'),
     contacts: context.store.listRecords('contact'),
     remainingPropertyCount: getRemainingPropertyCount(context),
   });
-  await importRows(context, plan.newRows, onProgress);
+  await importRows(context, plan.newRows, onProgress, signal);
   return plan;
 }

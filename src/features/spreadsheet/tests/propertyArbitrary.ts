@@ -1,5 +1,6 @@
 import {
   collapseStatusHistory,
+  compareTimestamps,
   FEDERAL_STATES,
   PROPERTY_STATUSES,
   REJECTION_REASONS,
@@ -66,14 +67,18 @@ export function createPropertyArbitrary(): fc.Arbitrary<Property> {
     targetYieldPercent: createDecimal(0.001, 100),
     rejectionReason: fc.option(fc.constantFrom(...REJECTION_REASONS)),
     statusHistory: fc
-      .array(
+      .uniqueArray(
         fc.record({
           status: fc.constantFrom(...PROPERTY_STATUSES),
           at: timestamp,
         }),
-        { minLength: 1 },
+        { minLength: 1, selector: change => change.at },
       )
-      .map(collapseStatusHistory),
+      .map(changes =>
+        collapseStatusHistory(
+          changes.sort((left, right) => compareTimestamps(left.at, right.at)),
+        ),
+      ),
     sourceUrl: url,
     imageUrl: url,
     createdAt: timestamp,

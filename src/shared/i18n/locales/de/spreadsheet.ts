@@ -3,8 +3,8 @@ import type { spreadsheet as source } from '../en/spreadsheet';
 export const spreadsheet: typeof source = {
   title: 'Excel-Import',
   reading: 'Ihre Datei wird gelesen',
-  imported_one: '{{count}} Objekt importiert',
-  imported_other: '{{count}} Objekte importiert',
+  imported_one: '{{count, number}} Objekt importiert',
+  imported_other: '{{count, number}} Objekte importiert',
   menu: {
     import: 'Import',
     importTitle: 'Liste übernehmen',
@@ -13,9 +13,9 @@ export const spreadsheet: typeof source = {
     csvTitle: 'Objekte für Excel',
     csvSubtitle_zero: 'CSV nur mit Überschriften, als Vorlage',
     csvSubtitle_one:
-      'CSV mit {{count}} Objekt, Kontakten und nächsten Schritten',
+      'CSV mit {{count, number}} Objekt, Kontakten und nächsten Schritten',
     csvSubtitle_other:
-      'CSV mit {{count}} Objekten, Kontakten und nächsten Schritten',
+      'CSV mit {{count, number}} Objekten, Kontakten und nächsten Schritten',
     jsonTitle: 'Alle Ihre Daten',
     jsonSubtitle: 'JSON, auch mit Verlauf, Vorlagen und Einstellungen',
     exportHint:
@@ -60,11 +60,11 @@ export const spreadsheet: typeof source = {
   },
   file: {
     change: 'Ändern',
-    rowCount_one: '{{count}} Zeile',
-    rowCount_other: '{{count}} Zeilen',
+    rowCount_one: '{{count, number}} Zeile',
+    rowCount_other: '{{count, number}} Zeilen',
     sheets: 'Importiert wird jeweils ein Blatt',
-    assignedCount_one: '{{count}} Spalte zugeordnet',
-    assignedCount_other: '{{count}} Spalten zugeordnet',
+    assignedCount_one: '{{count, number}} Spalte zugeordnet',
+    assignedCount_other: '{{count, number}} Spalten zugeordnet',
     noteColumns: 'In die Notizen: {{headers}}',
   },
   columns: {
@@ -91,22 +91,24 @@ export const spreadsheet: typeof source = {
       problems: 'Alle Zeilen waren lesbar.',
     },
     import_zero: 'Nichts zu importieren',
-    import_one: '{{count}} Objekt importieren',
-    import_other: '{{count}} Objekte importieren',
+    import_one: '{{count, number}} Objekt importieren',
+    import_other: '{{count, number}} Objekte importieren',
   },
   limit: {
     title: 'Gratis sind {{limit}} Objekte möglich',
     message_zero:
-      'Es ist kein Platz mehr frei. Neu in dieser Datei: {{totalCount}}.',
-    message_one: 'Von den {{totalCount}} neuen passt noch {{count}}.',
-    message_other: 'Von den {{totalCount}} neuen passen noch {{count}}.',
+      'Es ist kein Platz mehr frei. Neu in dieser Datei: {{totalCount, number}}.',
+    message_one:
+      'Von den {{totalCount, number}} neuen passt noch {{count, number}}.',
+    message_other:
+      'Von den {{totalCount, number}} neuen passen noch {{count, number}}.',
     upgrade: 'Alle mit Premium importieren',
     importPart_one: 'Nur das erste importieren',
-    importPart_other: 'Nur die ersten {{count}} importieren',
+    importPart_other: 'Nur die ersten {{count, number}} importieren',
   },
   progress: {
     title: 'Ihre Pipeline füllt sich',
-    message: '{{importedCount}} von {{totalCount}} gespeichert',
+    message: '{{importedCount, number}} von {{totalCount, number}} gespeichert',
   },
   row: {
     number: 'Zeile {{rowNumber}}',

@@ -1,8 +1,8 @@
 export const spreadsheet = {
   title: 'Spreadsheet',
   reading: 'Reading your file',
-  imported_one: '{{count}} property imported',
-  imported_other: '{{count}} properties imported',
+  imported_one: '{{count, number}} property imported',
+  imported_other: '{{count, number}} properties imported',
   menu: {
     import: 'Import',
     importTitle: 'Bring in a spreadsheet',
@@ -10,9 +10,10 @@ export const spreadsheet = {
     export: 'Export',
     csvTitle: 'Properties for Excel',
     csvSubtitle_zero: 'CSV with headers only, to use as a template',
-    csvSubtitle_one: 'CSV with {{count}} property, its contacts and next steps',
+    csvSubtitle_one:
+      'CSV with {{count, number}} property, its contacts and next steps',
     csvSubtitle_other:
-      'CSV with {{count}} properties, their contacts and next steps',
+      'CSV with {{count, number}} properties, their contacts and next steps',
     jsonTitle: 'All your data',
     jsonSubtitle: 'JSON that also holds history, templates and settings',
     exportHint:
@@ -56,11 +57,11 @@ export const spreadsheet = {
   },
   file: {
     change: 'Change',
-    rowCount_one: '{{count}} row',
-    rowCount_other: '{{count}} rows',
+    rowCount_one: '{{count, number}} row',
+    rowCount_other: '{{count, number}} rows',
     sheets: 'One sheet is imported at a time',
-    assignedCount_one: '{{count}} column assigned',
-    assignedCount_other: '{{count}} columns assigned',
+    assignedCount_one: '{{count, number}} column assigned',
+    assignedCount_other: '{{count, number}} columns assigned',
     noteColumns: 'Into the notes: {{headers}}',
   },
   columns: {
@@ -87,29 +88,30 @@ export const spreadsheet = {
       problems: 'Every row could be read.',
     },
     import_zero: 'Nothing to import',
-    import_one: 'Import {{count}} property',
-    import_other: 'Import {{count}} properties',
+    import_one: 'Import {{count, number}} property',
+    import_other: 'Import {{count, number}} properties',
   },
   limit: {
     title: 'The free plan holds {{limit}} properties',
     message_zero:
-      'There is no room for more. New in this file: {{totalCount}}.',
-    message_one: 'There is room for {{count}} of the {{totalCount}} new ones.',
+      'There is no room for more. New in this file: {{totalCount, number}}.',
+    message_one:
+      'There is room for {{count, number}} of the {{totalCount, number}} new ones.',
     message_other:
-      'There is room for {{count}} of the {{totalCount}} new ones.',
+      'There is room for {{count, number}} of the {{totalCount, number}} new ones.',
     upgrade: 'Import all with Premium',
     importPart_one: 'Import only the first',
-    importPart_other: 'Import only the first {{count}}',
+    importPart_other: 'Import only the first {{count, number}}',
   },
   progress: {
     title: 'Filling your pipeline',
-    message: '{{importedCount}} of {{totalCount}} saved',
+    message: '{{importedCount, number}} of {{totalCount, number}} saved',
   },
   row: {
     number: 'Row {{rowNumber}}',
-    skipped: 'Skipped',
-    imported: 'Imported',
-    importedWithNotes: 'Imported, with the unread text in the notes',
+    skipped: 'Will be skipped',
+    imported: 'Will be imported',
+    importedWithNotes: 'Will be imported, with unread text as a note',
     repeatsRow: 'Same as row {{rowNumber}}',
     repeatsProperty: 'Already in Giebel as “{{propertyTitle}}”',
     cellProblem: '{{column}} “{{text}}”: {{cause}}',

@@ -20,6 +20,7 @@ export const scenes: Scene[] = [
       await openDemoProperty(context);
       await captureScreen('header');
       await selectTab(segmentName);
+      await fillField(t('dealFigures.inputs.offerPrice'), '270000');
       await scrollToTop(locateRole('tab', segmentName));
       await captureScreen('yields');
       await scrollToTop(locateRole('heading', t('dealFigures.purchaseCosts')));

@@ -40,6 +40,10 @@ const AREA_SENTENCE_PATTERN = new RegExp(
   `(?:wohnung|apartment|\\d zimmer|/m²) (?:(?:mit|hat|auf|bei) )?(?:ca\\. )?${AREA_SOURCE}|${AREA_SOURCE}[ -](?:große[ns]? )?\\S{0,20}(?:wohnung|apartment)`,
   'i',
 );
+const MONTHLY_PRICE_PATTERN = new RegExp(
+  `(?:${PRICE_SOURCE}) ?(?:(?:/|pro|per|im) ?mon|monatlich|mtl)`,
+  'i',
+);
 const PLOT_PATTERN = /grundst(?:ü|ue)ck|bauland|bauplatz|ackerland|\bplot\b/i;
 
 /** Prefers the first table row. Sentences count only if they agree, as they also describe parts. */
@@ -96,7 +100,13 @@ function findPrice(lines: string[]): ListingDraft {
   const rent = selectValue(values, PRICE_LABELS.rent, parsePrice);
   const offerType = findOfferType(lines.join('\n').slice(0, KEY_FACTS_LENGTH));
   if (price && price !== rent && price >= MIN_UNLABELLED_SALE_PRICE) {
-    return { price, offerType: findOfferType(lines[0] ?? '') };
+    const isMonthly = lines.some(
+      line => parsePrice(MONTHLY_PRICE_PATTERN.exec(line)?.[0] ?? '') === price,
+    );
+    return {
+      price,
+      offerType: isMonthly ? 'rent' : findOfferType(lines[0] ?? ''),
+    };
   }
   // A property that is for sale may state its rental income, which is not its price.
   if (offerType === 'sale') {

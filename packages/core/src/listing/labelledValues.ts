@@ -68,6 +68,16 @@ function getPairScore(left: Token | undefined, right: Token): number {
   return isStandalone(value) ? PAIR_SCORES.none : PAIR_SCORES.wrappedSentence;
 }
 
+/** True if tokens[index] is the first of several values that follow several labels. */
+function isBelowHeaderRow(tokens: Token[], index: number): boolean {
+  const cells = tokens.slice(Math.max(0, index - 2), index + 2);
+  return (
+    cells.length === 4 &&
+    cells.every(({ isLabel }, cellIndex) => isLabel === cellIndex < 2) &&
+    cells.slice(1).every(({ gap }) => gap === '\n')
+  );
+}
+
 /**
  * Returns the label of the value at tokens[index]. scores[i] rates tokens[i - 1] with tokens[i].
  *
@@ -83,7 +93,10 @@ function findLabel(
   if (score === PAIR_SCORES.none) {
     return undefined;
   }
-  if (score === PAIR_SCORES.wrappedSentence) {
+  if (
+    score === PAIR_SCORES.wrappedSentence ||
+    isBelowHeaderRow(tokens, index)
+  ) {
     return 'ambiguous';
   }
   let firstIndex = index;

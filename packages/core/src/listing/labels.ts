@@ -9,7 +9,7 @@ export const PRICE_LABELS = {
   sale: 'kaufpreis(?:vorstellung)?|(?:verkaufs|angebots|gesamtkauf)preis|preisvorstellung|verkehrswert|kp|(?:purchase|asking) price',
   neutral: 'preis|price|kostet',
   rent: '(?:netto-?)?kaltmiete|(?:netto|grund|monats)?miete|mietpreis|kalt|(?:base |cold )?rent',
-  other: `(?:kauf)?(?:preis|price) ?(?:/|pro|per|je) ?(?:m²|m2|qm)|${PREFIX}(?:kosten|geld|miete|preis|provision|courtage|kaution|rücklage|steuer|einnahmen|stellplatz|garage|kapital|rate|gebot)|warm|deposit|(?:alter|(?:bisherig|ursprünglich|vorherig)e[nr]?)(?= (?:kauf)?preis)`,
+  other: `(?:kauf)?(?:preis|price) ?(?:/|pro|per|je) ?(?:m²|m2|qm)|${PREFIX}(?:kosten|geld|miete|preis|provision|courtage|kaution|rücklage|steuer|einnahmen|stellplatz|garage|kapital|rate|gebot)|warm|deposit|(?:vom|alter|(?:bisherig|ursprünglich|vorherig)e[nr]?)(?= (?:kauf)?preis)`,
 };
 
 export const AREA_LABELS = {

@@ -1,4 +1,4 @@
-import { findAddress } from './address';
+import { findAddress, parseAddressLine } from './address';
 import { findFigures } from './figures';
 import { createListing, type Listing } from './listing';
 import { selectListingLines, splitTextLines } from './textLines';
@@ -11,27 +11,32 @@ const SUBJECT_PATTERN =
   /^(?:betreff|subject|titel|title|objekt) ?: (?:(?:re|aw|wg|fwd?): ?)*(.*[a-z]{3}.*)/i;
 const PROPERTY_TYPE_PATTERN =
   /wohnung|haus\b|hälfte|grundst|villa|apartment|loft|maisonette|bungalow|altbau|neubau|dachgeschoss|kapitalanlage|house|\b(?:etw|mfh|efh|dhh|whg|flat)\b/i;
+const FIGURE_LINE_PATTERN =
+  /^(?:\S*preis:? )?[\d., ]+(?:€|eur|m²|qm)(?: vb| grundstück)?$/i;
 /** A greeting, a link, a labelled value or a part of a sentence. */
 const NOT_A_HEADLINE_PATTERN =
   /^(?:Sehr geehrte|Hallo|Guten |Liebe[r ]|Moin|Hi\b|Dear|Hello|Ich |Wir |Anbei|[a-zäöü])|https?:|^[^:]{1,20}: (?:ca\. )?[\d€]|@|[,.:]$/;
 
-function findTitle(lines: string[]): string | undefined {
-  const subject = lines
-    .map(line => SUBJECT_PATTERN.exec(line)?.[1])
-    .find(Boolean);
+/** A headline names the type of property, or opens the text directly above the address or a figure. */
+function isHeadline(line: string, index: number, lines: string[]): boolean {
+  const nextLine = lines[index + 1] ?? '';
+  const isAboveKeyFacts =
+    index === 0 &&
+    !/\d|gmbh|immobilien/i.test(line) &&
+    (FIGURE_LINE_PATTERN.test(nextLine) || parseAddressLine(nextLine) !== null);
   return (
-    subject ??
-    lines
-      .slice(0, MAX_HEADLINE_INDEX)
-      .find(
-        (line, index) =>
-          line.length <= MAX_HEADLINE_LENGTH &&
-          !NOT_A_HEADLINE_PATTERN.test(line) &&
-          (PROPERTY_TYPE_PATTERN.test(line) ||
-            (index === 0 &&
-              /^\D+ \D+ \D+$/.test(line) &&
-              !/gmbh|immobilien|nachricht/i.test(line))),
-      )
+    line.includes(' ') &&
+    line.length <= MAX_HEADLINE_LENGTH &&
+    !NOT_A_HEADLINE_PATTERN.test(line) &&
+    !FIGURE_LINE_PATTERN.test(line) &&
+    (PROPERTY_TYPE_PATTERN.test(line) || isAboveKeyFacts)
+  );
+}
+
+function findTitle(lines: string[]): string | undefined {
+  return (
+    lines.map(line => SUBJECT_PATTERN.exec(line)?.[1]).find(Boolean) ??
+    lines.slice(0, MAX_HEADLINE_INDEX).find(isHeadline)
   );
 }
 

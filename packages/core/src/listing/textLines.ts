@@ -1,5 +1,8 @@
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const LINE_SEPARATOR_PATTERN = /[\r\n\t\u2028|•·]/;
+/** Captures a row of cells without digits, and a next row whose first cell has one. */
+const HEADER_TABLE_PATTERN =
+  /^(?=.*[\t|])([^\d\r\n]+)\r?\n(?=\|?[^\t|\n\d]*\d)(.+)$/gm;
 /** E-mail quotation marks and list bullets. */
 const LINE_PREFIX_PATTERN = /^(?:> ?)*(?:[-–*✓✔✅▪►] )?/;
 const CONTINUATION_PATTERN = /^(?:[:,]|\/ ?(?:m[²2]|qm|monat)|(?:m²|qm|€)$)/i;
@@ -18,10 +21,28 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
+/** Rewrites a header row and the row below it as "label: value" lines. */
+function transposeHeaderTables(text: string): string {
+  return text.replace(
+    HEADER_TABLE_PATTERN,
+    (table, header: string, row: string) => {
+      const labels = header.split(/[\t|]/);
+      const values = row.split(/[\t|]/);
+      return labels.length === values.length
+        ? labels
+            .map((label, index) => label && `${label}: ${values[index]}`)
+            .join('\n')
+        : table;
+    },
+  );
+}
+
 /** Returns one entry per line or table cell, and rejoins a value with its detached unit. */
 export function splitTextLines(text: string): string[] {
   const lines: string[] = [];
-  for (const cell of text.split(LINE_SEPARATOR_PATTERN)) {
+  for (const cell of transposeHeaderTables(text).split(
+    LINE_SEPARATOR_PATTERN,
+  )) {
     const line = normalizeLine(cell).replace(LINE_PREFIX_PATTERN, '');
     if (line === '') {
       continue;

@@ -88,6 +88,8 @@ describe('price', () => {
     ['Alter Preis: 340.000 €\nPreis: 295.000 €', 295_000],
     ['Kaltmiete: 950 €\nKaufpreis: 240.000 €', 240_000],
     ['Schöne Wohnung in Leipzig für 189.000 €', 189_000],
+    ['Hausgeld | Kaufpreis\n3.200 € | 249.000 €', 249_000],
+    ['3,57 % vom Kaufpreis: 8.889 €\nPreis: 249.000 €', 249_000],
     ['Wohnung am Park\n189.000 € VB', 189_000],
   ])('reads %j as a purchase price', (text, price) => {
     expect(parseListingText(text)).toMatchObject({ price, offerType: 'sale' });
@@ -128,6 +130,19 @@ describe('price', () => {
   });
 });
 
+test('reads a large monthly amount as a rent', () => {
+  expect(parseListingText('Preis: 12.000 € / Monat')).toMatchObject({
+    offerType: 'rent',
+  });
+});
+
+test.each([
+  ['Wohnen am Kanal\n189.000 €', 'Wohnen am Kanal'],
+  ['Zum Inhalt springen\nMenü\n189.000 €', null],
+])('reads the title of %j as %j', (text, title) => {
+  expect(parseListingText(text)).toMatchObject({ title });
+});
+
 describe('living area', () => {
   test.each(['3.400 €/m²\n70 m²', '3.400 €/m² bei 70 m²'])(
     'reads the area and no price from %j',
@@ -142,6 +157,8 @@ describe('living area', () => {
   test.each([
     ['Wfl. ca. 61,5 qm', 61.5],
     ['Wir bieten eine 72 m² große Altbauwohnung an.', 72],
+    ['Grundstück\tWohnfläche\n700 m²\t120 m²', 120],
+    ['Grundstück\nWohnfläche\n700 m²\n120 m²', null],
     ['Wohnfläche: 1.170 m²', 1170],
     ['Wohnfläche (m²): 72', 72],
     ['Grundstück\n700 m²\nWohnfläche\n120 m²', 120],

@@ -19,8 +19,7 @@ export const reminders: typeof source = {
     once: 'Erinnerung {{when}}',
     daily: 'Erinnerung {{when}}, danach täglich',
     none: 'Keine Erinnerung: Der Zeitpunkt ist schon vorbei',
-    inexact:
-      'Sie kann sich um eine Stunde verspäten. Erlauben Sie genaue Zeiten.',
+    inexact: 'Verspätung möglich. Genaue Zeiten erlauben.',
   },
   denied: {
     title: 'Erinnerungen sind aus',

@@ -16,7 +16,7 @@ export const reminders = {
     once: 'Reminder {{when}}',
     daily: 'Reminder {{when}}, then daily',
     none: 'No reminder: its time has already passed',
-    inexact: 'It may be an hour late. Allow exact timing.',
+    inexact: 'May be late. Allow exact timing.',
   },
   denied: {
     title: 'Reminders are off',
@@ -30,7 +30,7 @@ export const reminders = {
   },
   exactTiming: {
     title: 'Allow exact timing',
-    message: 'Reminders may be an hour late without it',
+    message: 'Otherwise up to an hour late',
   },
   quietHours: {
     title: 'Quiet hours',

@@ -12,6 +12,12 @@ export interface UnplannedProperty {
   lastContactAt: string | null;
 }
 
+function getLastContactAt(entries: readonly HistoryEntry[]): string | null {
+  return entries.length > 0
+    ? entries.map(({ at }) => at).reduce(getLaterTimestamp)
+    : null;
+}
+
 export function getLastActivityAt({
   property,
   lastContactAt,
@@ -23,27 +29,18 @@ export function getLastActivityAt({
 export function selectUnplannedProperties(
   properties: readonly Property[],
   openTasks: OpenTask[],
-  historyEntries: readonly HistoryEntry[],
+  listHistoryEntries: (propertyId: string) => readonly HistoryEntry[],
 ): UnplannedProperty[] {
-  const unplannedById = new Map<string, UnplannedProperty>();
-  for (const property of properties) {
-    if (!isPropertyArchived(property)) {
-      unplannedById.set(property.id, { property, lastContactAt: null });
-    }
-  }
-  for (const { property } of openTasks) {
-    unplannedById.delete(property.id);
-  }
-  for (const { propertyId, at } of historyEntries) {
-    const unplanned = unplannedById.get(propertyId);
-    if (unplanned) {
-      unplanned.lastContactAt = getLaterTimestamp(
-        unplanned.lastContactAt ?? at,
-        at,
-      );
-    }
-  }
-  return Array.from(unplannedById.values()).sort((left, right) =>
-    compareTimestamps(getLastActivityAt(left), getLastActivityAt(right)),
-  );
+  const plannedIds = new Set(openTasks.map(({ property }) => property.id));
+  return properties
+    .filter(
+      property => !isPropertyArchived(property) && !plannedIds.has(property.id),
+    )
+    .map(property => ({
+      property,
+      lastContactAt: getLastContactAt(listHistoryEntries(property.id)),
+    }))
+    .sort((left, right) =>
+      compareTimestamps(getLastActivityAt(left), getLastActivityAt(right)),
+    );
 }

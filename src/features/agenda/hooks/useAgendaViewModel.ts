@@ -1,7 +1,11 @@
 import type { OpenTask } from '@giebel/core';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow, useOpenTasks, useRecords } from '../../../shared/context';
+import {
+  useNow,
+  useOpenTasks,
+  useRecords,
+  useUserSession,
+} from '../../../shared/context';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useHasSynced } from '../../sync';
 import { selectDueTasks } from '../../tasks';
@@ -21,18 +25,17 @@ export function useAgendaViewModel() {
   const now = useNow();
   const openTasks = useOpenTasks();
   const properties = useRecords('property');
-  const historyEntries = useRecords('historyEntry');
-  const unplanned = useMemo(
-    () => selectUnplannedProperties(properties, openTasks, historyEntries),
-    [properties, openTasks, historyEntries],
+  const { store } = useUserSession();
+  // Only subscribes: reading the history per property avoids a scan of every entry.
+  useRecords('historyEntry');
+
+  const sections: AgendaSection[] = selectTaskSections(openTasks, now);
+  const unplanned = selectUnplannedProperties(properties, openTasks, id =>
+    store.listChildren('historyEntry', id),
   );
-  const sections = useMemo(() => {
-    const result: AgendaSection[] = selectTaskSections(openTasks, now);
-    if (unplanned.length > 0) {
-      result.push({ key: 'unplanned', kind: 'unplanned', data: unplanned });
-    }
-    return result;
-  }, [openTasks, now, unplanned]);
+  if (unplanned.length > 0) {
+    sections.push({ key: 'unplanned', kind: 'unplanned', data: unplanned });
+  }
   const { overdue, dueTodayCount } = selectDueTasks(openTasks, now);
   const countTexts = [
     overdue.length > 0 && t('tasks.overdueCount', { count: overdue.length }),

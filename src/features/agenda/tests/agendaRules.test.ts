@@ -89,7 +89,7 @@ describe('selectUnplannedProperties', () => {
     return selectUnplannedProperties(
       properties,
       selectOpenTasks(tasks, properties),
-      historyEntries,
+      id => historyEntries.filter(({ propertyId }) => propertyId === id),
     );
   }
 

@@ -19,7 +19,7 @@ export function MessageCard({
   return (
     <Card>
       <View className="flex-row items-center gap-3 border-b border-border bg-subtle px-3.5">
-        <Text variant="secondary" numberOfLines={2} className="flex-1 py-1.5">
+        <Text variant="secondary" numberOfLines={2} className="my-1.5 flex-1">
           {hasSubject && subject && !isEditing
             ? subject
             : t('templates.send.message')}

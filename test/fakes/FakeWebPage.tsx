@@ -1,5 +1,5 @@
 import { useImperativeHandle } from 'react';
-import { Button } from 'react-native';
+import { Pressable } from 'react-native';
 import type { WebPageProps } from '../../src/shared/ports';
 
 export const FAKE_PAGE_HTML = '<html>The displayed page</html>';
@@ -11,8 +11,12 @@ export function FakeWebPage({ ref, url, onLoad, onError }: WebPageProps) {
   }));
   return (
     <>
-      <Button title="Finish page load" onPress={() => onLoad(url)} />
-      <Button title="Fail page load" onPress={onError} />
+      <Pressable
+        role="button"
+        aria-label="Finish page load"
+        onPress={() => onLoad(url)}
+      />
+      <Pressable role="button" aria-label="Fail page load" onPress={onError} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   startPreviewEnvironment,
   type PreviewEnvironment,
 } from '../e2e/support/startPreviewEnvironment';
+import { findControlProblems } from './findControlProblems';
 import type { Scene } from './scene';
 
 const SCENES_DIRECTORY = path.resolve('test/screenshots/scenes');
@@ -15,7 +16,7 @@ const VARIANTS = [
   { language: 'de', viewport: { width: 320, height: 568 } },
 ] as const;
 
-/** Returns the errors and console warnings that occurred. */
+/** Returns the errors, console warnings and inaccessible controls that occurred. */
 async function runScene(
   environment: PreviewEnvironment,
   area: string,
@@ -27,11 +28,15 @@ async function runScene(
     deviceScaleFactor: 2,
   });
   const { page, consoleProblems } = device;
+  const sceneProblems: string[] = [];
 
   async function captureScreen(name: string) {
     const pathPrefix = path.join(OUTPUT_DIRECTORY, area, `${name}.${language}`);
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({ path: `${pathPrefix}.light.png` });
+    for (const problem of await findControlProblems(page)) {
+      sceneProblems.push(`${name}: ${problem}`);
+    }
     await page.emulateMedia({ colorScheme: 'dark' });
     await page.waitForTimeout(THEME_SWITCH_MS);
     await page.screenshot({ path: `${pathPrefix}.dark.png` });
@@ -46,11 +51,13 @@ async function runScene(
     }
     await scene.run({ ...device, environment, captureScreen });
   } catch (error) {
-    consoleProblems.push(String(error));
+    sceneProblems.push(String(error));
     await captureScreen('failure');
   }
   await page.close();
-  return consoleProblems.map(problem => `${area} (${language}): ${problem}`);
+  return [...sceneProblems, ...consoleProblems].map(
+    problem => `${area} (${language}): ${problem}`,
+  );
 }
 
 /** requestedAreas are file names in scenes/, without extension. With none, it captures all. */

@@ -1,9 +1,29 @@
+CREATE TYPE "public"."store" AS ENUM('appStore', 'googlePlay');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'premium');--> statement-breakpoint
 CREATE TABLE "ai_usage" (
 	"user_id" uuid NOT NULL,
 	"month" text NOT NULL,
 	"count" integer NOT NULL,
 	CONSTRAINT "ai_usage_user_id_month_pk" PRIMARY KEY("user_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "apple_identities" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"subject" text NOT NULL,
+	"encrypted_refresh_token" text,
+	CONSTRAINT "apple_identities_subject_unique" UNIQUE("subject")
+);
+--> statement-breakpoint
+CREATE TABLE "apple_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -148,6 +168,17 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" "store" NOT NULL,
+	"subscription_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone,
+	"is_auto_renewing" boolean NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -161,6 +192,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "ai_usage" ADD CONSTRAINT "ai_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_entries" ADD CONSTRAINT "history_entries_user_id_property_id_properties_user_id_id_fk" FOREIGN KEY ("user_id","property_id") REFERENCES "public"."properties"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -171,15 +204,18 @@ ALTER TABLE "templates" ADD CONSTRAINT "templates_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "contacts_user_id_revision_index" ON "contacts" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "history_entries_user_id_revision_index" ON "history_entries" USING btree ("user_id","revision");--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "contacts_user_id_revision_index" ON "contacts" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "history_entries_user_id_revision_index" ON "history_entries" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "history_entries_property_id_index" ON "history_entries" USING btree ("property_id");--> statement-breakpoint
-CREATE INDEX "properties_user_id_revision_index" ON "properties" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "settings_user_id_revision_index" ON "settings" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "tasks_user_id_revision_index" ON "tasks" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "properties_user_id_revision_index" ON "properties" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "settings_user_id_revision_index" ON "settings" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "tasks_user_id_revision_index" ON "tasks" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "tasks_property_id_index" ON "tasks" USING btree ("property_id");--> statement-breakpoint
-CREATE INDEX "templates_user_id_revision_index" ON "templates" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "tombstones_user_id_revision_index" ON "tombstones" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "templates_user_id_revision_index" ON "templates" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
+CREATE INDEX "tombstones_user_id_revision_index" ON "tombstones" USING btree ("user_id","revision") WHERE revision > 0;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_password_email_index" ON "users" USING btree ("email") WHERE "users"."password_hash" is not null;

@@ -27,12 +27,24 @@ function createSyncColumns() {
   };
 }
 
+/**
+ * Every revision is positive. The predicate keeps this index from lookups by id, for which the
+ * planner chooses it while its statistics do not know the user, and then reads all of the user's rows.
+ */
+function createRevisionIndex(
+  table: Record<'userId' | 'revision', ExtraConfigColumn>,
+) {
+  return index()
+    .on(table.userId, table.revision)
+    .where(sql`revision > 0`);
+}
+
 function createSyncKeys(
   table: Record<'userId' | 'id' | 'revision', ExtraConfigColumn>,
 ) {
   return [
     primaryKey({ columns: [table.userId, table.id] }),
-    index().on(table.userId, table.revision),
+    createRevisionIndex(table),
   ];
 }
 
@@ -171,7 +183,7 @@ export const tombstones = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id, table.entity] }),
-    index().on(table.userId, table.revision),
+    createRevisionIndex(table),
   ],
 );
 

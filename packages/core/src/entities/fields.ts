@@ -3,6 +3,7 @@ import { z } from 'zod';
 const MAX_URL_LENGTH = 2048;
 const MAX_EMAIL_LENGTH = 254;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
+const NORMALIZED_TIMESTAMP_PATTERN = /\.\d{3}Z$/;
 const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#.:][^\s/?#]*([/?#]\S*)?$/i;
 // z.email() refuses umlaut domains, which German agencies use.
 const EMAIL_PATTERN =
@@ -19,10 +20,16 @@ export const textSchema = z.string().overwrite(sanitizeText);
 
 export const idSchema = z.guid().toLowerCase();
 
+function normalizeTimestamp(timestamp: string): string {
+  return NORMALIZED_TIMESTAMP_PATTERN.test(timestamp)
+    ? timestamp
+    : new Date(timestamp).toISOString();
+}
+
 /** Yields UTC with milliseconds, so stored timestamps compare correctly as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite(timestamp => new Date(timestamp).toISOString())
+  .overwrite(normalizeTimestamp)
   .regex(SUPPORTED_YEAR_PATTERN);
 
 export const httpUrlSchema = textSchema

@@ -1,50 +1,59 @@
+import {
+  PHONE_LABEL_PATTERN,
+  PHONE_PHRASE_PATTERN,
+  PRICE_LABEL_PATTERN,
+  REFERENCE_LABEL_PATTERN,
+} from './cuePatterns';
 import { joinPatterns } from './joinPatterns';
 import {
+  DEFINITE_END_PATTERN,
   FIGURE_LIST_PATTERN,
   NUMBER_PATTERN,
-  RUN_TAIL_PATTERN,
+  OBFUSCATED_NUMBER_PATTERN,
+  PROBABLE_END_PATTERN,
 } from './numberPatterns';
 
 export const PHONE_MARKER = '[phone]';
 
 const MIN_DIGIT_COUNT = 7;
 const MIN_LOCAL_DIGIT_COUNT = 6;
-/** Without its country code and trunk zero, a number of this length can be complete. */
-const COMPLETE_DIGIT_COUNT = 8;
-const MAX_CUE_DISTANCE = 40;
+const MIN_LABELLED_DIGIT_COUNT = 5;
+// These two exclude the country code and the trunk zero.
+const MIN_COMPLETE_DIGIT_COUNT = 8;
+const FULL_DIGIT_COUNT = 10;
 
-const LABEL = joinPatterns(
-  /\b(?:tel|tél|tele[fp]h?one?|telefax|fon|phone|ph|mob|mobile?|mobiltelefon|mobilfunk|handy|natel|cell|fax|festnetz|whats ?app|sms|callto|durchwahl|dw|ruf|hotline)/,
-  /\bwa\.me/,
-  /(?:^|[\s|])[tmfp]/,
-  /☎\uFE0F?|☏|✆|📞|📱|📠/,
-);
-const LABEL_SUFFIX =
-  /(?:[\s.(-]{0,3}(?:nr|no|nummer|number|privat|büro|office|home|work|ist|is|lautet|unter))*/
-    .source;
-const LABEL_PATTERN = new RegExp(`${LABEL}${LABEL_SUFFIX}[\\s.:=/#()-]*$`, 'i');
-const PHRASE_START =
-  /(?:\b(?:call|ring|reach|dial|text)|ruf|erreich|melde|nummer|number|kontakt|büro|privat|zentrale)\w*/
-    .source;
-const PHRASE_END =
-  /(?:[^\d\n[\]]*(?:\b(?:unter|ist|lautet|an|on|at|is|me|her|him)|:))?\s*$/
-    .source;
-/** Such a phrase can also precede a price, so it only counts before a number that is not round. */
-const PHRASE_PATTERN = new RegExp(PHRASE_START + PHRASE_END, 'i');
+const MAX_CUE_LENGTH = 40;
+const MAX_LINK_LENGTH = 160;
 
+/** The "+" or "0" with which a number starts, unlike the zeros of "1.050" and "249 000". */
 const PREFIX_PATTERN = /(?<!\d\.?)\(?(?:\+|0(?!00))/;
+/** "04229 " in "04229 0171 3920012". */
 const LEADING_ZIP_PATTERN = /^\d{5}\s\D*?(?=\(?0(?:\D*\d){9})/;
+/** "+49", "00490" or "0". */
 const DIALLING_PREFIX_PATTERN = /^(?:(?:\++|00)\d\d)?0?/;
-/** A German, Austrian or Swiss number without its plus, or a German mobile number without its zero. */
-const UNPREFIXED_DIGITS_PATTERN = /^(?:4[139]\d{9,12}|1[5-7]\d{8,9})$/;
+/** 248750 or 1250000. */
+const ROUND_AMOUNT_PATTERN = /^\d{4}[05]0$|000$/;
+/** 0345/12 or 0815-2231. */
+const REFERENCE_PATTERN = /^[\d./-]+$/;
+/** The digits of "0171/3920012" or "0049 30 23125001", which no label turns into a reference. */
+const DIALLABLE_DIGITS_PATTERN = /^(?:0|00\d\d)[1-9]\d{8,12}$/;
+
+const UNPREFIXED_DIGITS_PATTERN = new RegExp(
+  `^${joinPatterns(
+    /4[139]\d{9,12}/, // 491713920012, without its plus
+    /1[5-7]\d{8,9}/, // 1713920012, without its zero
+  )}$`,
+);
+/** (202) 555-0143 or 1-202-555-0143. */
 const NORTH_AMERICAN_PATTERN =
   /^(?:1[ .-])?(?:\(\d{3}\) ?|\d{3}[ .-])\d{3}[ .-]\d{4}$/;
 
-const DIGIT_WORD =
-  /(?:null|eins|zwei|zwo|drei|vier|fünf|sechs|sieben|acht|neun|zero|one|two|three|four|five|six|seven|eight|nine)/
-    .source;
-const SPELLED_NUMBER_PATTERN = new RegExp(
-  `(?:null|zero|0\\d{2,4}(?=[ -]${DIGIT_WORD}))(?:[ ,/-]{0,3}(?:${DIGIT_WORD}|\\d)){6,}`,
+const EXTENSION_PATTERN = new RegExp(
+  '\\[phone\\]' +
+    joinPatterns(
+      /[ ,;]{0,2}(?:ext|app|dw|durchwahl)[ .:=-]{0,3}\d{1,5}\b/, // DW 12, ;ext=102
+      / (?:oder|or|bzw\.) -\d{1,4}(?![.,]?\d)/, // oder -68
+    ),
   'gi',
 );
 
@@ -60,68 +69,100 @@ function listDigitWindows(digits: string): string[] {
   return windows;
 }
 
-/** Returns the digit sequences by which phones are recognized in any spelling, also without an area code. */
-function indexKnownPhones(phones: string[]): Set<string> {
+/** Returns a function that recognizes knownPhones in any spelling, also without their area code. */
+function createKnownPhoneMatcher(knownPhones: string[]) {
   const sequences = new Set<string>();
-  for (const digits of phones.map(extractDigits)) {
+  for (const digits of knownPhones.map(extractDigits)) {
     sequences.add(digits.slice(-MIN_LOCAL_DIGIT_COUNT));
     listDigitWindows(digits).forEach(sequence => sequences.add(sequence));
   }
-  return sequences;
+  return (digits: string) =>
+    [digits, ...listDigitWindows(digits)].some(sequence =>
+      sequences.has(sequence),
+    );
 }
 
-function followsCue(digits: string, precedingText: string): boolean {
-  if (digits.length < MIN_LOCAL_DIGIT_COUNT) {
-    // Five digits with a leading zero are a ZIP code.
-    return !digits.startsWith('0') && LABEL_PATTERN.test(precedingText);
-  }
+function hasPhoneLabel(digits: string, precedingText: string): boolean {
+  const isZip = digits.length < MIN_LOCAL_DIGIT_COUNT && digits.startsWith('0');
   return (
-    LABEL_PATTERN.test(precedingText) ||
-    (!digits.endsWith('00') && PHRASE_PATTERN.test(precedingText))
+    !isZip && PHONE_LABEL_PATTERN.test(precedingText.slice(-MAX_CUE_LENGTH))
   );
 }
 
-function isCompleteNumber(text: string): boolean {
-  const nationalNumber = text
-    .replace(/[^+\d]/g, '')
-    .replace(DIALLING_PREFIX_PATTERN, '');
-  return nationalNumber.length >= COMPLETE_DIGIT_COUNT;
+function hasPhonePhrase(digits: string, precedingText: string): boolean {
+  const cue = precedingText.slice(-MAX_CUE_LENGTH);
+  return (
+    digits.length >= MIN_LOCAL_DIGIT_COUNT &&
+    !ROUND_AMOUNT_PATTERN.test(digits) &&
+    PHONE_PHRASE_PATTERN.test(cue) &&
+    !PRICE_LABEL_PATTERN.test(cue) &&
+    !REFERENCE_LABEL_PATTERN.test(cue)
+  );
 }
 
-/** Returns the length of the first number in run, which may continue with a ZIP code, a price or a new line. */
-function findNumberEnd(run: string): number {
+/** Returns the first number in run, which may continue with a ZIP code, a price or a new line. */
+function getFirstNumber(run: string, followingText: string): string {
   for (const { index } of run.matchAll(/(?<=\d)\D/g)) {
+    const number = run.slice(0, index);
+    const remainder = run.slice(index) + followingText;
+    const digitCount = number
+      .replace(/[^+\d]/g, '')
+      .replace(DIALLING_PREFIX_PATTERN, '').length;
     if (
-      RUN_TAIL_PATTERN.test(run.slice(index)) &&
-      isCompleteNumber(run.slice(0, index))
+      (digitCount >= MIN_COMPLETE_DIGIT_COUNT &&
+        DEFINITE_END_PATTERN.test(remainder)) ||
+      (digitCount >= FULL_DIGIT_COUNT && PROBABLE_END_PATTERN.test(remainder))
     ) {
-      return index;
+      return number;
     }
   }
-  return run.length;
+  return run;
 }
 
 export function createPhoneRedactor(knownPhones: string[]) {
-  const knownSequences = indexKnownPhones(knownPhones);
+  const isKnownPhone = createKnownPhoneMatcher(knownPhones);
 
-  function isUnprefixedNumber(candidate: string): boolean {
-    const digits = extractDigits(candidate);
+  function isUnprefixedPhone(number: string): boolean {
+    const digits = extractDigits(number);
     return (
       UNPREFIXED_DIGITS_PATTERN.test(digits) ||
-      NORTH_AMERICAN_PATTERN.test(candidate) ||
-      [digits, ...listDigitWindows(digits)].some(sequence =>
-        knownSequences.has(sequence),
-      )
+      NORTH_AMERICAN_PATTERN.test(number) ||
+      isKnownPhone(digits)
+    );
+  }
+
+  function isReference(number: string, precedingText: string): boolean {
+    const digits = extractDigits(number);
+    return (
+      REFERENCE_PATTERN.test(number) &&
+      !DIALLABLE_DIGITS_PATTERN.test(digits) &&
+      REFERENCE_LABEL_PATTERN.test(precedingText) &&
+      !isKnownPhone(digits)
     );
   }
 
   /** Returns the index in run at which a phone number starts, or -1. */
-  function findNumberStart(run: string, precedingText: string): number {
+  function findPhoneStart(run: string, precedingText: string): number {
     const digits = extractDigits(run);
-    if (digits.length < MIN_LOCAL_DIGIT_COUNT - 1) {
+    if (digits.length < MIN_LABELLED_DIGIT_COUNT) {
       return -1;
     }
-    if (followsCue(digits, precedingText)) {
+    if (hasPhoneLabel(digits, precedingText)) {
+      return 0;
+    }
+    const firstNumber = getFirstNumber(run, '');
+    const [firstWord = ''] = run.split(/\s/, 1);
+    if (isReference(firstWord, precedingText)) {
+      const start = findPhoneStart(run.slice(firstWord.length), '');
+      if (start >= 0) {
+        return firstWord.length + start;
+      }
+      // In "Ref. 0171 3920012", the first word is only an area code.
+      if (firstWord === firstNumber) {
+        return -1;
+      }
+    }
+    if (hasPhonePhrase(digits, precedingText)) {
       return 0;
     }
     if (FIGURE_LIST_PATTERN.test(run)) {
@@ -133,33 +174,38 @@ export function createPhoneRedactor(knownPhones: string[]) {
       prefixIndex >= 0 &&
       extractDigits(run.slice(prefixIndex)).length >= MIN_DIGIT_COUNT
     ) {
-      return isUnprefixedNumber(run.slice(0, prefixIndex)) ? 0 : prefixIndex;
+      return isUnprefixedPhone(run.slice(0, prefixIndex)) ? 0 : prefixIndex;
     }
-    return isUnprefixedNumber(run.slice(0, findNumberEnd(run))) ? 0 : -1;
+    return isUnprefixedPhone(firstNumber) ? 0 : -1;
   }
 
   function redactNumbers(text: string): string {
-    return text.replace(
-      NUMBER_PATTERN,
-      (match, run: string | undefined, offset: number) => {
-        if (run === undefined) {
-          return match;
-        }
-        const start = findNumberStart(
-          run,
-          text.slice(Math.max(0, offset - MAX_CUE_DISTANCE), offset),
+    let redactedText = '';
+    let position = 0;
+    let match: RegExpExecArray | null;
+    while ((match = NUMBER_PATTERN.exec(text))) {
+      const { index, 1: run = '' } = match;
+      const precedingText =
+        (position > 0 ? PHONE_MARKER : '') +
+        text.slice(Math.max(position, index - MAX_LINK_LENGTH), index);
+      const start = findPhoneStart(run, precedingText);
+      if (start >= 0) {
+        const runEnd = index + run.length;
+        const phone = getFirstNumber(
+          run.slice(start),
+          text.slice(runEnd, runEnd + MAX_CUE_LENGTH),
         );
-        if (start < 0) {
-          return run;
-        }
-        const end = start + findNumberEnd(run.slice(start));
-        return (
-          run.slice(0, start) + PHONE_MARKER + redactNumbers(run.slice(end))
-        );
-      },
-    );
+        redactedText += text.slice(position, index + start) + PHONE_MARKER;
+        position = index + start + phone.length;
+        // The rest of the run may hold another number.
+        NUMBER_PATTERN.lastIndex = position;
+      }
+    }
+    return redactedText + text.slice(position);
   }
 
   return (text: string) =>
-    redactNumbers(text.replace(SPELLED_NUMBER_PATTERN, PHONE_MARKER));
+    redactNumbers(
+      text.replace(OBFUSCATED_NUMBER_PATTERN, PHONE_MARKER),
+    ).replace(EXTENSION_PATTERN, PHONE_MARKER);
 }

@@ -21,17 +21,30 @@ const STRUCTURED_KEYS = new Set([
   'kind',
 ]);
 
+/** The escapes of the characters " ()+-./:<>@" in a link. */
+const PERCENT_ESCAPE_PATTERN = /%(?:2[089BDEF]|3[ACE]|40)/gi;
+/** &#64; or &#x40; */
+const CHARACTER_REFERENCE_PATTERN = /&#(x[\da-f]{1,4}|\d{1,5});/gi;
+const FULL_WIDTH_CHARACTER_PATTERN = /[\uFE6B\uFF01-\uFF5E]/g;
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** Turns the preceding digit into an emoji. */
+const KEYCAP_SUFFIX = '\uFE0F\u20E3';
+
 /** Undoes the encodings in which links, HTML mail and phones' clipboards carry contact data. */
 function decodeText(text: string): string {
   return text
-    .replace(/%(2[089BDEF]|3[ACE]|40)/gi, decodeURIComponent)
-    .replace(/&#(x[\da-f]{1,4}|\d{1,5});/gi, (_, code: string) =>
+    .replace(PERCENT_ESCAPE_PATTERN, decodeURIComponent)
+    .replace(CHARACTER_REFERENCE_PATTERN, (_, code: string) =>
       String.fromCharCode(Number(`0${code}`)),
     )
     .replaceAll('&nbsp;', ' ')
     .replaceAll('&commat;', '@')
-    .replace(/[\uFE6B\uFF01-\uFF5E]/g, fullWidth => fullWidth.normalize('NFKC'))
-    .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');
+    .replace(FULL_WIDTH_CHARACTER_PATTERN, character =>
+      character.normalize('NFKC'),
+    )
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replaceAll(KEYCAP_SUFFIX, '');
 }
 
 /** Returns a function that replaces the phone numbers and e-mail addresses in a text with markers. */

@@ -61,6 +61,15 @@ const PHONE_NUMBERS = [
   '171 3920012',
   'null eins sieben eins drei neun zwei null null eins zwei',
   '0171 drei neun zwei 00 12',
+  '0171, 392, 0012',
+  '0171#3920012',
+  'O17l 392OO12',
+  '0️⃣1️⃣7️⃣1️⃣3️⃣9️⃣2️⃣0️⃣0️⃣1️⃣2️⃣',
+  '+49 30 231.200',
+  '0664 60 100 12345',
+  '030 23125 DW 12',
+  '030 23125-001 oder -002',
+  '+1-202-555-0143;ext=102',
 ];
 
 const EMAIL_ADDRESSES = [
@@ -86,6 +95,12 @@ const EMAIL_ADDRESSES = [
   'info%40example.org',
   'info&#64;example.org',
   'info＠example.org',
+  'info@@example.org',
+  'info©example.org',
+  'info Klammeraffe example.org',
+  'jana unterstrich brandt at haus minus kauf punkt example',
+  'jana.brandt at gmx de',
+  'info@haus-\nkauf.example',
 ];
 
 const FIGURES = [
@@ -109,6 +124,11 @@ const FIGURES = [
   '1.250 qm',
   '2,5 Zimmer',
   '3,57 %',
+  '250k',
+  '6 WE',
+  '3. OG',
+  '12. Januar',
+  '142 kWh',
 ];
 
 describe('phone numbers', () => {
@@ -135,6 +155,21 @@ describe('phone numbers', () => {
     ['PLZ 04229 0171 3920012', 'PLZ 04229 [phone]'],
     ['0171 3920012. 2019 saniert', '[phone]. 2019 saniert'],
     ['030 23125001\n0171 3920012', '[phone]\n[phone]'],
+    ['+49 171 3920010\n€ 250000', '[phone]\n€ 250000'],
+    ['+49 171 3920050 Euro-Haus GmbH', '[phone] Euro-Haus GmbH'],
+    ['01522 3920012 VB 250000', '[phone] VB 250000'],
+    ['0171 392 00 12 Zimmer: 3', '[phone] Zimmer: 3'],
+    ['0171 392 00 12\tEUR 249000', '[phone]\tEUR 249000'],
+    ['06221 12345\n69117 Heidelberg', '[phone]\n69117 Heidelberg'],
+    ['Tel1:01713920012', 'Tel1:[phone]'],
+    ['Handy vom Sohn: 392 00 12', 'Handy vom Sohn: [phone]'],
+    ['Tel. 2312501 oder 2312502', 'Tel. [phone] oder [phone]'],
+    ['Vorwahl 0171 und dann 3920012', 'Vorwahl 0171 und dann [phone]'],
+    ['TEL;TYPE=HOME:2312501', 'TEL;TYPE=HOME:[phone]'],
+    ['"phoneNumber": "2025550143"', '"phoneNumber": "[phone]"'],
+    ['<b>Tel:</b> 2312501', '<b>Tel:</b> [phone]'],
+    ['Referenz: 030/23125001', 'Referenz: [phone]'],
+    ['Blatt 0012345678 0171 3920012', 'Blatt 0012345678 [phone]'],
   ])('turns %j into %j', (text, expected) => {
     expect(redactText(text)).toBe(expected);
   });
@@ -225,7 +260,18 @@ describe('figures', () => {
     '6 units @ 1.200 €',
     'Look at plan.pdf at 10.30',
     'Listed at www.portal.example',
+    'listed at portal.example',
     'https://portal.example/expose/151234567',
+    'https://portal.example/s-anzeige/haus/1712345678',
+    'Scout-ID 1512345678',
+    'Objektnummer 148822901',
+    'Objekt-Nr.: 0815-2231',
+    'Flurstück 0345/0012',
+    'Grundbuchblatt 0012345',
+    'MEA 0125/10000',
+    'Az. 0012 K 0045/2026',
+    'Hausnummer 112-114',
+    'Kaufpreis privat 248755',
   ])('keeps %j', text => {
     expect(redactText(text)).toBe(text);
   });
@@ -235,6 +281,13 @@ describe('figures', () => {
       `[phone] ${figure} [phone]`,
     );
   });
+
+  it.each(['1995 gebaut', '245500', '14.30', '03/2027', '/ 148822901'])(
+    'keeps %j after a phone number of full length',
+    figure => {
+      expect(redactText(`0171 3920012 ${figure}`)).toBe(`[phone] ${figure}`);
+    },
+  );
 
   it('changes nothing in the second pass on the server', () => {
     const text = '1.250.000 €, Tel. [phone] 80331 München, [email] 04229';

@@ -44,6 +44,12 @@ export function fillField(label: string, text: string): Promise<void> {
   );
 }
 
+/** A task's row animates out before its change is saved and Undo is offered. */
+export async function waitForUndoOffer(): Promise<void> {
+  await screen.findByText('Undo', {}, { timeout: 10_000 });
+  await runAndSettle();
+}
+
 export async function openProperty(title: string): Promise<void> {
   await selectTab('Pipeline');
   await pressButton(title);

@@ -1,10 +1,13 @@
 export {
+  buildTaskCompletion,
   buildTaskCreate,
   createTask,
   updateTask,
   type NewTask,
 } from './application/taskUseCases';
+export { createExitAnimation } from './components/createExitAnimation';
 export { DueDatePicker } from './components/DueDatePicker';
+export { TaskKindControl } from './components/TaskKindControl';
 export { TaskRow } from './components/TaskRow';
 export { getPresetDueDate } from './domain/duePresets';
 export {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
   Icon,
   MAX_CONTROL_FONT_SCALE,
@@ -16,9 +15,11 @@ import {
   type IconComponent,
   type Tone,
 } from '../../../shared/ui';
+import { createExitAnimation } from '../../tasks';
 
-const PANEL_WIDTH = 96;
+const REVEALED_WIDTH = 96;
 const TRIGGER_DISTANCE = 72;
+const EXIT_DURATION_MS = 180;
 /** The axis on which a touch first moves this far decides between swiping and scrolling. */
 const AXIS_LOCK_RANGE: [number, number] = [-12, 12];
 
@@ -30,18 +31,22 @@ interface SwipeAction {
 }
 
 function useSwipeMotion(onSwipeRight: () => void, onSwipeLeft: () => void) {
+  const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   const swipeGesture = Gesture.Pan()
     .withTestId('row-swipe')
     .activeOffsetX(AXIS_LOCK_RANGE)
     .failOffsetY(AXIS_LOCK_RANGE)
     .onUpdate(({ translationX }) =>
-      offset.set(clamp(translationX, -PANEL_WIDTH, PANEL_WIDTH)),
+      offset.set(clamp(translationX, -REVEALED_WIDTH, REVEALED_WIDTH)),
     )
     .onEnd(({ translationX }, isReleased) => {
-      offset.set(withTiming(0));
-      if (isReleased && Math.abs(translationX) >= TRIGGER_DISTANCE) {
-        scheduleOnRN(translationX > 0 ? onSwipeRight : onSwipeLeft);
+      if (!isReleased || Math.abs(translationX) < TRIGGER_DISTANCE) {
+        offset.set(withTiming(0));
+      } else if (translationX > 0) {
+        offset.set(createExitAnimation(width, EXIT_DURATION_MS, onSwipeRight));
+      } else {
+        offset.set(createExitAnimation(-width, EXIT_DURATION_MS, onSwipeLeft));
       }
     });
   const positionStyle = useAnimatedStyle(() => ({
@@ -58,24 +63,23 @@ function ActionPanel({
   side: 'left' | 'right';
 }) {
   const { solid } = useTheme().tones[tone];
+  const { width } = useWindowDimensions();
   return (
     <View
       aria-hidden
-      className="absolute bottom-0 top-0 items-center justify-center gap-1"
-      style={{
-        [side]: -PANEL_WIDTH,
-        width: PANEL_WIDTH,
-        backgroundColor: solid,
-      }}
+      className={`absolute bottom-0 top-0 justify-center ${side === 'left' ? 'items-end' : 'items-start'}`}
+      style={{ [side]: -width, width, backgroundColor: solid }}
     >
-      <Icon icon={icon} color="onPrimary" />
-      <Text
-        variant="badge"
-        color="onPrimary"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
-        {label}
-      </Text>
+      <View className="items-center gap-1" style={{ width: REVEALED_WIDTH }}>
+        <Icon icon={icon} color="onPrimary" />
+        <Text
+          variant="badge"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
   runAndSettle,
   selectOption,
   selectTab,
+  waitForUndoOffer,
 } from '../../../../test/app/interactions';
 import { renderApp, type AppOptions } from '../../../../test/app/renderApp';
 import {
@@ -76,6 +77,7 @@ it.each(Object.entries(completionMethods))(
     const { readRecords } = await openAgenda();
 
     await completeTask();
+    await waitForUndoOffer();
 
     expect(await readRecords('task')).toMatchObject([{ done: true }]);
   },
@@ -90,6 +92,7 @@ it.each(Object.entries(snoozeMethods))(
     });
 
     await snoozeTask();
+    await waitForUndoOffer();
 
     expect(await readRecords('task')).toMatchObject([
       { dueAt: '2027-01-12T09:00:00.000Z' },
@@ -107,6 +110,9 @@ it.each([
   const { readRecords } = await openAgenda();
 
   await swipeTask(translationX, finalState);
+  // A completion that the swipe had started would be saved before this snooze.
+  await swipeTask(-100);
+  await waitForUndoOffer();
 
   expect(await readRecords('task')).toMatchObject([{ done: false }]);
 });
@@ -115,6 +121,7 @@ it('undoes a snooze', async () => {
   const { readRecords } = await openAgenda();
 
   await swipeTask(-100);
+  await waitForUndoOffer();
   await pressButton('Undo');
 
   expect(await readRecords('task')).toMatchObject([

@@ -1,10 +1,14 @@
-import { TASK_KINDS } from '@giebel/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../../shared/context';
 import { useFormatters } from '../../../shared/i18n';
-import { Card, SegmentedControl, SwitchRow, Text } from '../../../shared/ui';
-import { DueDatePicker, formatDueTime, getTaskTitle } from '../../tasks';
+import { Card, SwitchRow, Text } from '../../../shared/ui';
+import {
+  DueDatePicker,
+  formatDueTime,
+  getTaskTitle,
+  TaskKindControl,
+} from '../../tasks';
 import type { NextStepFieldsState } from '../hooks/useNextStepFields';
 
 function NextTaskFields({
@@ -22,14 +26,7 @@ function NextTaskFields({
       <Text role="heading" variant="section" className="pt-1">
         {t('nextStep.section')}
       </Text>
-      <SegmentedControl
-        options={TASK_KINDS.map(value => ({
-          value,
-          label: t(`tasks.kinds.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      <TaskKindControl value={kind} onChange={setKind} />
       <DueDatePicker
         value={dueDate}
         onChange={setDueDate}

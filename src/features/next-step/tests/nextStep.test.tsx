@@ -6,6 +6,7 @@ import {
   pressControl,
   selectOption,
   selectTab,
+  waitForUndoOffer,
 } from '../../../../test/app/interactions';
 import { renderApp, type AppOptions } from '../../../../test/app/renderApp';
 import {
@@ -113,6 +114,7 @@ it('offers the status Viewing for a viewing booked after the last task', async (
   const { readRecords } = await renderWithDueTask();
   await openProperty(property.title);
   await pressControl('checkbox', 'Complete: Ask for the rent roll');
+  await waitForUndoOffer();
   await selectTab('Viewing');
   await pressButton('Save');
 

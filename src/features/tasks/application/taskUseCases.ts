@@ -38,15 +38,28 @@ export async function updateTask(
   }
 }
 
-export function setTaskDone(
+/** For a caller that completes the task together with other writes. */
+export function buildTaskCompletion(taskId: string, now: Date): RecordWrite {
+  return {
+    entity: 'task',
+    operation: 'update',
+    recordId: taskId,
+    fields: { done: true, doneAt: now.toISOString() },
+  };
+}
+
+export function completeTask(
+  { store, clock }: UseCaseContext,
+  taskId: string,
+): Promise<void> {
+  return store.commitWrites([buildTaskCompletion(taskId, clock.now())]);
+}
+
+export function reopenTask(
   context: UseCaseContext,
   taskId: string,
-  done: boolean,
 ): Promise<void> {
-  return updateTask(context, taskId, {
-    done,
-    doneAt: done ? context.clock.now().toISOString() : null,
-  });
+  return updateTask(context, taskId, { done: false, doneAt: null });
 }
 
 /** True for an active property that has no open task. */

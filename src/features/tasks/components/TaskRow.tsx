@@ -5,16 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps } from 'react-native';
 import { useNow } from '../../../shared/context';
 import { useFormatters } from '../../../shared/i18n';
-import {
-  Badge,
-  Text,
-  Touchable,
-  useIsNarrowScreen,
-  useTheme,
-} from '../../../shared/ui';
+import { Badge, Text, Touchable, useIsNarrowScreen } from '../../../shared/ui';
 import { getDayBounds, getDueState } from '../domain/dueState';
 import { formatDueTime, getTaskTitle } from '../domain/taskText';
 import { useCompleteTask } from '../hooks/useCompleteTask';
+import { CheckableRow } from './CheckableRow';
 
 interface TaskRowProps extends Pick<
   AccessibilityProps,
@@ -39,7 +34,6 @@ export function TaskRow({
   const { t } = useTranslation();
   const now = useNow();
   const formatters = useFormatters();
-  const { tones } = useTheme();
   const completeTask = useCompleteTask();
   // On a narrow screen, a long word in the title also needs the width above trailing.
   const isStacked = useIsNarrowScreen() && Boolean(trailing);
@@ -49,19 +43,11 @@ export function TaskRow({
     ? formatters.formatTime(task.dueAt)
     : formatDueTime(formatters, task.dueAt, now);
   return (
-    <View className="flex-row bg-card">
-      <Touchable
-        role="checkbox"
-        aria-checked={false}
-        aria-label={t('tasks.complete', { title })}
-        onPress={() => completeTask(task)}
-        className="justify-center pl-3.5 pr-3"
-      >
-        <View
-          className="h-6 w-6 rounded-full border-2"
-          style={{ borderColor: tones[isOverdue ? 'danger' : 'neutral'].fill }}
-        />
-      </Touchable>
+    <CheckableRow
+      checkboxLabel={t('tasks.complete', { title })}
+      checkboxTone={isOverdue ? 'danger' : 'neutral'}
+      onChecked={() => completeTask(task)}
+    >
       <Touchable
         {...touchableProps}
         accessibilityHint={t(`tasks.kinds.${task.kind}`)}
@@ -100,6 +86,6 @@ export function TaskRow({
           {trailing}
         </View>
       )}
-    </View>
+    </CheckableRow>
   );
 }

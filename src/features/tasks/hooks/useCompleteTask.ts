@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../shared/context';
 import { useAppNavigation } from '../../../shared/navigation';
 import { showToast, useAction } from '../../../shared/ui';
-import { isNextStepMissing, setTaskDone } from '../application/taskUseCases';
+import {
+  completeTask,
+  isNextStepMissing,
+  reopenTask,
+} from '../application/taskUseCases';
 
 /** Returns a function that completes a task at once, offers Undo, and asks for a next step after the last one. */
 export function useCompleteTask(): (task: Task) => void {
@@ -19,8 +23,8 @@ export function useCompleteTask(): (task: Task) => void {
     }
   }
 
-  async function completeTask({ id, propertyId }: Task) {
-    await setTaskDone(session, id, true);
+  async function completeWithUndo({ id, propertyId }: Task) {
+    await completeTask(session, id);
     if (isNextStepMissing(session, propertyId)) {
       navigation.navigate('NextStepSheet', {
         propertyId,
@@ -32,12 +36,10 @@ export function useCompleteTask(): (task: Task) => void {
       action: {
         label: t('common.undo'),
         onPress: () =>
-          runAction(() =>
-            setTaskDone(session, id, false).then(closeNextStepSheet),
-          ),
+          runAction(() => reopenTask(session, id).then(closeNextStepSheet)),
       },
     });
   }
 
-  return task => runAction(() => completeTask(task));
+  return task => runAction(() => completeWithUndo(task));
 }

@@ -1,10 +1,10 @@
-import { TASK_KINDS } from '@giebel/core';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Button, Field, SegmentedControl, Sheet } from '../../../shared/ui';
+import { Button, Field, Sheet } from '../../../shared/ui';
 import { ReminderHint } from '../../reminders';
 import { DueDatePicker } from '../components/DueDatePicker';
+import { TaskKindControl } from '../components/TaskKindControl';
 import { useTaskViewModel } from '../hooks/useTaskViewModel';
 
 export function TaskSheet({ route }: ScreenProps<'TaskSheet'>) {
@@ -36,11 +36,7 @@ export function TaskSheet({ route }: ScreenProps<'TaskSheet'>) {
         </>
       }
     >
-      <SegmentedControl
-        options={TASK_KINDS.map(value => ({
-          value,
-          label: t(`tasks.kinds.${value}`),
-        }))}
+      <TaskKindControl
         value={kind}
         onChange={value => form.setValue('kind', value)}
       />

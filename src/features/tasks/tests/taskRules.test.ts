@@ -3,8 +3,8 @@ import { buildProperty, buildTask } from '../../../../test/factories';
 import { TEST_NOW } from '../../../../test/fakes/fakeClock';
 import { createFormatters, createI18n } from '../../../shared/i18n';
 import {
+  completeTask,
   isNextStepMissing,
-  setTaskDone,
   updateTask,
 } from '../application/taskUseCases';
 import { getPresetDueDate } from '../domain/duePresets';
@@ -75,7 +75,7 @@ describe('use cases', () => {
   it('record the time of completion', async () => {
     const context = await createContext();
 
-    await setTaskDone(context, task.id, true);
+    await completeTask(context, task.id);
 
     expect(context.store.getRecord('task', task.id)).toMatchObject({
       done: true,

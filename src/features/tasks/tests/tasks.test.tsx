@@ -5,6 +5,7 @@ import {
   pressControl,
   selectOption,
   selectTab,
+  waitForUndoOffer,
 } from '../../../../test/app/interactions';
 import { renderApp, type AppOptions } from '../../../../test/app/renderApp';
 import { buildProperty, buildTask } from '../../../../test/factories';
@@ -93,7 +94,9 @@ describe('the task sheet', () => {
 });
 
 describe('completing a task', () => {
-  const completeTask = () => pressControl('checkbox', `Complete: ${task.note}`);
+  const pressCheckbox = () =>
+    pressControl('checkbox', `Complete: ${task.note}`);
+  const completeTask = () => pressCheckbox().then(waitForUndoOffer);
   const queryDateChip = () =>
     screen.queryByRole('radio', { name: 'Next week' });
 
@@ -114,6 +117,20 @@ describe('completing a task', () => {
     await completeTask();
 
     expect(queryDateChip()).not.toBeOnTheScreen();
+  });
+
+  it('is saved when the screen closes during the animation', async () => {
+    const { readRecords } = await renderApp({
+      ...records,
+      property: [buildProperty({ id: property.id, status: 'won' })],
+    });
+    await pressButton(property.title);
+    await pressCheckbox();
+
+    await pressButton('Back');
+    await waitForUndoOffer();
+
+    expect(await readRecords('task')).toMatchObject([{ done: true }]);
   });
 
   it('is undone from above the next-step sheet, which closes', async () => {

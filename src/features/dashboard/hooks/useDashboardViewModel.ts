@@ -7,13 +7,14 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { countByStatus } from '../../properties';
 import { useHasSynced } from '../../sync';
 import { useDueTasks } from '../../tasks';
+import { findFirstName } from '../domain/firstName';
 
 export function useDashboardViewModel() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useNow();
   const properties = useRecords('property');
-  const [firstName] = useSettings().displayName.split(' ');
+  const firstName = findFirstName(useSettings().displayName);
   const greeting = t(
     properties.length > 0 ? 'dashboard.hello' : 'dashboard.welcome',
   );

@@ -36,17 +36,20 @@ export function useSendMessageViewModel(params: RouteParams['SendMessage']) {
 
   function continueAfterLogging({ propertyId, entryId }: PendingMessage) {
     releaseGuard();
-    if (!property || isPropertyArchived(property) || purpose === 'decline') {
+    if (!property || isPropertyArchived(property)) {
       navigation.goBack();
       showLoggedToast(entryId);
-      return;
+    } else if (purpose === 'decline') {
+      navigation.replace('ArchiveSheet', { propertyId, status: 'rejected' });
+      showLoggedToast(entryId);
+    } else {
+      navigation.replace('NextStepSheet', {
+        propertyId,
+        entryId,
+        trigger: 'messageSent',
+        reachedStage: purpose === 'offer' ? 'negotiating' : 'contacted',
+      });
     }
-    navigation.replace('NextStepSheet', {
-      propertyId,
-      entryId,
-      trigger: 'messageSent',
-      reachedStage: purpose === 'offer' ? 'negotiating' : 'contacted',
-    });
   }
 
   async function openApp(channel: SendChannel) {

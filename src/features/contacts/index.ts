@@ -5,6 +5,7 @@ export {
 export { ContactsField } from './components/ContactsField';
 export { LinkedContactsCard } from './components/LinkedContactsCard';
 export {
+  canReceiveSms,
   getSignificantDigits,
   normalizePhoneNumber,
 } from './domain/phoneNumber';

@@ -3,6 +3,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 const DEFAULT_COUNTRY = 'DE';
 /** A country code, an area code, or a German mobile number whose 0 or + a spreadsheet has dropped. */
 const COMPLETE_NUMBER_PATTERN = /^(\+|0|(49)?1[5-7]\d{8})/;
+const GERMAN_LANDLINE_PATTERN = /^\+49[2-9]/;
 
 function removeSeparators(text: string): string {
   return text.replace(/[^\d+]/g, '');
@@ -19,6 +20,12 @@ export function normalizePhoneNumber(text: string | null): string | null {
     DEFAULT_COUNTRY,
   );
   return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** A foreign number counts as a mobile one. */
+export function canReceiveSms(text: string | null): boolean {
+  const phoneNumber = normalizePhoneNumber(text);
+  return phoneNumber !== null && !GERMAN_LANDLINE_PATTERN.test(phoneNumber);
 }
 
 /** Returns the digits that the national and international spellings share. text may be incomplete. */

@@ -1,5 +1,5 @@
 import type { Contact, HistoryEntry, Template } from '@giebel/core';
-import { normalizePhoneNumber } from '../../contacts';
+import { canReceiveSms, normalizePhoneNumber } from '../../contacts';
 import type { TemplatePurpose } from './builtInTemplates';
 
 /** The share sheet has a button of its own. */
@@ -39,11 +39,11 @@ export function getDefaultChannel(
   templateChannel: Template['channel'] | undefined,
   contact: Contact | undefined,
 ): SelectableChannel {
-  const candidates: SelectableChannel[] =
-    templateChannel === 'message' ? ['sms', 'mail'] : ['mail', 'sms'];
-  return (
-    candidates.find(channel => getRecipientAddress(channel, contact)) ?? 'copy'
-  );
+  const hasSms = canReceiveSms(contact?.phone ?? null);
+  if (hasSms && (templateChannel === 'message' || !contact?.email)) {
+    return 'sms';
+  }
+  return contact?.email ? 'mail' : 'copy';
 }
 
 export function getDefaultRecipient(

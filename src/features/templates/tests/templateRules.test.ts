@@ -51,6 +51,8 @@ it('refuses to create a template on the free plan', async () => {
 it.each([
   ['email', 'jana@example.org', '0171 3920012', 'mail'],
   ['message', 'jana@example.org', '0171 3920012', 'sms'],
+  ['message', 'jana@example.org', '030 23125178', 'mail'],
+  ['message', null, '030 23125178', 'copy'],
   ['email', null, '0171 3920012', 'sms'],
   ['message', null, 'via the portal', 'copy'],
 ] as const)(

@@ -28,7 +28,7 @@ export const ContactActionRow = memo(function ContactActionRow({
           t('contacts.propertyCount', { count: propertyCount }),
       ]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       onPress={() => navigation.navigate('ContactDetail', { contactId })}
       trailing={
         <>

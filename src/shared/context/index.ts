@@ -5,4 +5,5 @@ export * from './preferences';
 export * from './records';
 export * from './services';
 export * from './settings';
+export * from './updateRecord';
 export * from './userSession';

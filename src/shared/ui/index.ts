@@ -19,6 +19,7 @@ export * from './controls/SwitchRow';
 export * from './feedback/confirmation';
 export * from './feedback/toast';
 export * from './feedback/useAction';
+export * from './feedback/useDeletionPrompt';
 export * from './feedback/useOpenLink';
 export * from './fields/DateTimeButton';
 export * from './fields/DateTimeRow';

@@ -1,4 +1,4 @@
-import type { ContactFields, RecordWrite, UpdateFields } from '@giebel/core';
+import type { ContactFields, RecordWrite } from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
 import type { UseCaseContext } from '../../../shared/context';
 
@@ -25,18 +25,6 @@ export async function createContact(
   const write = buildContactCreate(context, input);
   await context.store.commitWrites([write]);
   return write.recordId;
-}
-
-export async function updateContact(
-  { store }: UseCaseContext,
-  contactId: string,
-  fields: UpdateFields<'contact'>,
-): Promise<void> {
-  if (Object.keys(fields).length > 0) {
-    await store.commitWrites([
-      { entity: 'contact', operation: 'update', recordId: contactId, fields },
-    ]);
-  }
 }
 
 /** The store and the server remove the contact from properties and history entries. */

@@ -10,7 +10,7 @@ import {
   useAppNavigation,
   useCloseWhenMissing,
 } from '../../../shared/navigation';
-import { showToast, useAction, useConfirmation } from '../../../shared/ui';
+import { showToast, useDeletionPrompt } from '../../../shared/ui';
 import { deleteContact } from '../application/contactUseCases';
 import { selectLinkedProperties } from '../domain/linkedProperties';
 import { useContactActions } from './useContactActions';
@@ -23,26 +23,20 @@ export function useContactDetailViewModel(contactId: string) {
   const properties = useRecords('property');
   const { clipboard } = useServices();
   const { callContact, mailContact } = useContactActions();
-  const { runAction } = useAction();
-  const requestConfirmation = useConfirmation();
   const linkedProperties = useMemo(
     () => selectLinkedProperties(properties, contactId),
     [properties, contactId],
   );
   useCloseWhenMissing(!contact);
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('contacts.deletePrompt.title'),
-      message: t('contacts.deletePrompt.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const requestDeletion = useDeletionPrompt({
+    title: t('contacts.deletePrompt.title'),
+    message: t('contacts.deletePrompt.message'),
+    async onConfirm() {
       await deleteContact(session, contactId);
       showToast({ message: t('contacts.deleted') });
-    }
-  }
+    },
+  });
 
   return (
     contact && {
@@ -57,7 +51,7 @@ export function useContactDetailViewModel(contactId: string) {
       openForm: () => navigation.navigate('ContactForm', { contactId }),
       openProperty: (propertyId: string) =>
         navigation.navigate('PropertyDetail', { propertyId }),
-      requestDeletion: () => runAction(confirmDeletion),
+      requestDeletion,
     }
   );
 }

@@ -1,16 +1,12 @@
 import type { Contact, ContactFields } from '@giebel/core';
-import { useUserSession } from '../../../shared/context';
+import { updateRecord, useUserSession } from '../../../shared/context';
 import {
   pickEditedFields,
   useDiscardGuard,
   useZodForm,
 } from '../../../shared/forms';
 import { useAction } from '../../../shared/ui';
-import {
-  createContact,
-  updateContact,
-  type NewContact,
-} from '../application/contactUseCases';
+import { createContact, type NewContact } from '../application/contactUseCases';
 import {
   contactFormSchema,
   convertToFormInput,
@@ -38,7 +34,12 @@ export function useContactFormViewModel({
 
   async function saveContact(values: NewContact) {
     if (contact) {
-      await updateContact(session, contact.id, pickEditedFields(form, values));
+      await updateRecord(
+        session,
+        'contact',
+        contact.id,
+        pickEditedFields(form, values),
+      );
     }
     const contactId = contact?.id ?? (await createContact(session, values));
     releaseGuard();

@@ -1,8 +1,4 @@
-import type {
-  HistoryEntryFields,
-  RecordWrite,
-  UpdateFields,
-} from '@giebel/core';
+import type { HistoryEntryFields, RecordWrite } from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
 import type { UseCaseContext } from '../../../shared/context';
 
@@ -25,23 +21,6 @@ export function logManualEntry(
   return store.commitWrites([
     buildHistoryEntryCreate({ ...input, templateId: null, createdBy: 'user' }),
   ]);
-}
-
-export async function updateHistoryEntry(
-  { store }: UseCaseContext,
-  entryId: string,
-  fields: UpdateFields<'historyEntry'>,
-): Promise<void> {
-  if (Object.keys(fields).length > 0) {
-    await store.commitWrites([
-      {
-        entity: 'historyEntry',
-        operation: 'update',
-        recordId: entryId,
-        fields,
-      },
-    ]);
-  }
 }
 
 export function deleteHistoryEntry(

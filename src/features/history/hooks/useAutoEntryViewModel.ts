@@ -1,23 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { useNow, useRecord, useServices } from '../../../shared/context';
+import {
+  useNow,
+  useRecord,
+  useServices,
+  useUserSession,
+} from '../../../shared/context';
 import { useFormatters } from '../../../shared/i18n';
 import {
   useAppNavigation,
   useCloseWhenMissing,
 } from '../../../shared/navigation';
-import { showToast } from '../../../shared/ui';
+import { showToast, useDeletionPrompt } from '../../../shared/ui';
+import { deleteHistoryEntry } from '../application/historyUseCases';
 import { getEntryTitle, isNotesConflict } from '../domain/entryText';
-import { useEntryDeletion } from './useEntryDeletion';
 
 export function useAutoEntryViewModel(entryId: string) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const session = useUserSession();
   const now = useNow();
   const { clipboard } = useServices();
   const { formatLongDate, formatTime } = useFormatters();
   const entry = useRecord('historyEntry', entryId);
   const contact = useRecord('contact', entry?.contactId);
-  const requestDeletion = useEntryDeletion();
+  const requestDeletion = useDeletionPrompt({
+    title: t('history.deletePrompt.title'),
+    message: t('history.deletePrompt.message'),
+    onConfirm: () => deleteHistoryEntry(session, entryId),
+  });
   useCloseWhenMissing(!entry);
 
   return (
@@ -31,7 +41,7 @@ export function useAutoEntryViewModel(entryId: string) {
         navigation.goBack();
         showToast({ message: t('history.copied') });
       },
-      requestDeletion: () => requestDeletion(entryId),
+      requestDeletion,
     }
   );
 }

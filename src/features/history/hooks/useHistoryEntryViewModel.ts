@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useUserSession } from '../../../shared/context';
+import {
+  updateRecord,
+  useRecord,
+  useUserSession,
+} from '../../../shared/context';
 import {
   pickEditedFields,
   useDiscardGuard,
@@ -11,17 +15,16 @@ import {
   useCloseWhenMissing,
   type RouteParams,
 } from '../../../shared/navigation';
-import { useAction } from '../../../shared/ui';
+import { useAction, useDeletionPrompt } from '../../../shared/ui';
 import { useContacts } from '../../contacts';
 import {
+  deleteHistoryEntry,
   logManualEntry,
-  updateHistoryEntry,
 } from '../application/historyUseCases';
 import {
   entryFormSchema,
   type EntryFormValues,
 } from '../domain/entryFormSchema';
-import { useEntryDeletion } from './useEntryDeletion';
 
 export function useHistoryEntryViewModel({
   propertyId,
@@ -66,17 +69,28 @@ export function useHistoryEntryViewModel({
       return;
     }
     await (entry
-      ? updateHistoryEntry(session, entry.id, editedFields)
+      ? updateRecord(session, 'historyEntry', entry.id, editedFields)
       : logManualEntry(session, { ...values, propertyId }));
     closeSheet();
   }
 
+  const requestDeletion = useDeletionPrompt({
+    title: t('history.deletePrompt.title'),
+    message: t('history.deletePrompt.message'),
+    async onConfirm() {
+      if (entry) {
+        await deleteHistoryEntry(session, entry.id);
+      }
+      closeSheet();
+    },
+  });
+
   return {
     form,
-    entry,
+    isEditing: entry !== undefined,
     propertyTitle: property?.title,
     contacts: useContacts(contactIds),
     submitForm: () => runAction(form.handleSubmit(saveEntry)),
-    requestDeletion: useEntryDeletion(closeSheet),
+    requestDeletion,
   };
 }

@@ -16,8 +16,14 @@ import { useHistoryEntryViewModel } from '../hooks/useHistoryEntryViewModel';
 
 export function HistoryEntrySheet({ route }: ScreenProps<'HistoryEntrySheet'>) {
   const { t } = useTranslation();
-  const { form, entry, propertyTitle, contacts, submitForm, requestDeletion } =
-    useHistoryEntryViewModel(route.params);
+  const {
+    form,
+    isEditing,
+    propertyTitle,
+    contacts,
+    submitForm,
+    requestDeletion,
+  } = useHistoryEntryViewModel(route.params);
   const [direction, channel, contactId, at] = form.watch([
     'direction',
     'channel',
@@ -26,18 +32,18 @@ export function HistoryEntrySheet({ route }: ScreenProps<'HistoryEntrySheet'>) {
   ]);
   return (
     <Sheet
-      title={t(entry ? 'history.editTitle' : 'history.newTitle')}
+      title={t(isEditing ? 'history.editTitle' : 'history.newTitle')}
       subtitle={propertyTitle}
       footer={
         <>
           <FieldMessage error={form.formState.errors.at?.message} />
           <Button label={t('common.save')} onPress={submitForm} />
-          {entry && (
+          {isEditing && (
             <Button
               label={t('history.delete')}
               variant="plainDestructive"
               isCompact
-              onPress={() => requestDeletion(entry.id)}
+              onPress={requestDeletion}
             />
           )}
         </>

@@ -5,7 +5,7 @@ import {
   type UpdateFields,
 } from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
-import type { UseCaseContext } from '../../../shared/context';
+import { updateRecord, type UseCaseContext } from '../../../shared/context';
 
 export type NewTask = Omit<TaskFields, 'done' | 'doneAt'>;
 
@@ -26,16 +26,12 @@ export function createTask(
   return store.commitWrites([buildTaskCreate(input)]);
 }
 
-export async function updateTask(
-  { store }: UseCaseContext,
+export function updateTask(
+  context: UseCaseContext,
   taskId: string,
   fields: UpdateFields<'task'>,
 ): Promise<void> {
-  if (Object.keys(fields).length > 0) {
-    await store.commitWrites([
-      { entity: 'task', operation: 'update', recordId: taskId, fields },
-    ]);
-  }
+  return updateRecord(context, 'task', taskId, fields);
 }
 
 /** For a caller that completes the task together with other writes. */

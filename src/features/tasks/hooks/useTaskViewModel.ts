@@ -12,7 +12,7 @@ import {
   useCloseWhenMissing,
   type RouteParams,
 } from '../../../shared/navigation';
-import { useAction, useConfirmation } from '../../../shared/ui';
+import { useAction, useDeletionPrompt } from '../../../shared/ui';
 import {
   createTask,
   deleteTask,
@@ -37,7 +37,6 @@ export function useTaskViewModel({
   const property = useRecord('property', propertyId);
   const task = useRecord('task', taskId);
   const { runAction } = useAction();
-  const requestConfirmation = useConfirmation();
   const form = useZodForm(
     taskFormSchema,
     task ?? {
@@ -63,18 +62,16 @@ export function useTaskViewModel({
     closeSheet();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('tasks.deletePrompt.title'),
-      message: t('tasks.deletePrompt.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && task) {
-      await deleteTask(session, task.id);
+  const requestDeletion = useDeletionPrompt({
+    title: t('tasks.deletePrompt.title'),
+    message: t('tasks.deletePrompt.message'),
+    async onConfirm() {
+      if (task) {
+        await deleteTask(session, task.id);
+      }
       closeSheet();
-    }
-  }
+    },
+  });
 
   return {
     form,
@@ -82,6 +79,6 @@ export function useTaskViewModel({
     isEditing: task !== undefined,
     isDone: task?.done ?? false,
     submitForm: () => runAction(form.handleSubmit(saveTask)),
-    requestDeletion: () => runAction(confirmDeletion),
+    requestDeletion,
   };
 }

@@ -1,8 +1,4 @@
-import {
-  PLAN_LIMITS,
-  type TemplateFields,
-  type UpdateFields,
-} from '@giebel/core';
+import { PLAN_LIMITS, type TemplateFields } from '@giebel/core';
 import { v4 as createUuid } from 'uuid';
 import type { UseCaseContext } from '../../../shared/context';
 
@@ -26,18 +22,6 @@ export async function createTemplate(
       fields: { ...input, builtIn: false },
     },
   ]);
-}
-
-export async function updateTemplate(
-  { store }: UseCaseContext,
-  templateId: string,
-  fields: UpdateFields<'template'>,
-): Promise<void> {
-  if (Object.keys(fields).length > 0) {
-    await store.commitWrites([
-      { entity: 'template', operation: 'update', recordId: templateId, fields },
-    ]);
-  }
 }
 
 export function deleteTemplate(

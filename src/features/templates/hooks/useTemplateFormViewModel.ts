@@ -1,19 +1,22 @@
 import { templateFieldsSchema } from '@giebel/core';
 import { useTranslation } from 'react-i18next';
-import { useRecord, useUserSession } from '../../../shared/context';
+import {
+  updateRecord,
+  useRecord,
+  useUserSession,
+} from '../../../shared/context';
 import {
   pickEditedFields,
   useDiscardGuard,
   useZodForm,
 } from '../../../shared/forms';
 import { useAppNavigation, type RouteParams } from '../../../shared/navigation';
-import { useAction, useConfirmation } from '../../../shared/ui';
+import { useAction, useDeletionPrompt } from '../../../shared/ui';
 import { usePaywall } from '../../billing';
 import {
   createTemplate,
   deleteTemplate,
   TemplatePlanError,
-  updateTemplate,
   type NewTemplate,
 } from '../application/templateUseCases';
 import { findBuiltInTemplate } from '../domain/builtInTemplates';
@@ -35,7 +38,6 @@ export function useTemplateFormViewModel({
   const session = useUserSession();
   const template = useRecord('template', templateId);
   const openPaywall = usePaywall();
-  const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const { name, body, channel } =
     template ?? findBuiltInTemplate(builtInTemplateId) ?? EMPTY_TEMPLATE;
@@ -50,7 +52,12 @@ export function useTemplateFormViewModel({
   async function saveTemplate(values: NewTemplate) {
     try {
       await (template
-        ? updateTemplate(session, template.id, pickEditedFields(form, values))
+        ? updateRecord(
+            session,
+            'template',
+            template.id,
+            pickEditedFields(form, values),
+          )
         : createTemplate(session, values));
       closeForm();
     } catch (error) {
@@ -65,23 +72,21 @@ export function useTemplateFormViewModel({
     runAction(form.handleSubmit(saveTemplate));
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('templates.deletePrompt.title'),
-      message: t('templates.deletePrompt.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && template) {
-      await deleteTemplate(session, template.id);
+  const requestDeletion = useDeletionPrompt({
+    title: t('templates.deletePrompt.title'),
+    message: t('templates.deletePrompt.message'),
+    async onConfirm() {
+      if (template) {
+        await deleteTemplate(session, template.id);
+      }
       closeForm();
-    }
-  }
+    },
+  });
 
   return {
     form,
     isEditing: template !== undefined,
     submitForm,
-    requestDeletion: () => runAction(confirmDeletion),
+    requestDeletion,
   };
 }

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const GUTTER = 20;
 /** Keeps the focused field and its message above the keyboard and a ScreenFooter. */
-const KEYBOARD_OFFSET = 112;
+const KEYBOARD_OFFSET = 140;
 
 /** Props for a FlatList or SectionList that fills a tab. The padding clears a floating button. */
 export const TAB_LIST_PROPS = {

@@ -35,6 +35,12 @@ export const scenes: Scene[] = [
       await pressButton(t('common.save'));
       await pressButton(/270.000/);
       await captureScreen('sent-entry');
+      await pressButton(t('common.close'));
+      await pressButton(t('propertyDetail.actions.template'));
+      await pressButton(new RegExp(t('templates.purposes.decline')));
+      await pressButton(t('templates.send.actions.mail'));
+      await pressButton('Finish and return');
+      await captureScreen('declined');
     },
   },
   {

@@ -1,6 +1,7 @@
-import { DEMO_PASSWORD } from '../../dev/demo/seedDemoAccount';
 import { createFakeListingImportPorts } from '../server/fakes/listingImportPorts';
 import type { PreviewDevice } from './support/createPreviewDevice';
+import { registerAccount } from './support/registerAccount';
+import { restartNextDay } from './support/restartNextDay';
 import {
   startPreviewEnvironment,
   type PreviewEnvironment,
@@ -25,17 +26,6 @@ beforeAll(async () => {
 });
 afterAll(() => environment.close());
 
-async function registerAccount(
-  { selectTab, fillField, pressButton }: PreviewDevice,
-  email: string,
-) {
-  await selectTab('Create account');
-  await fillField('Name', 'Lena Sommer');
-  await fillField('E-mail', email);
-  await fillField('Password', DEMO_PASSWORD);
-  await pressButton('Create account');
-}
-
 async function importCopiedLink(
   { page, pressButton }: PreviewDevice,
   url: string,
@@ -59,13 +49,6 @@ async function planFollowUpForTomorrow({
   await locateText(FOLLOW_UP_NOTE).waitFor();
 }
 
-async function restartTomorrow({ page }: PreviewDevice) {
-  const tomorrow = new Date();
-  tomorrow.setDate(tomorrow.getDate() + 1);
-  await page.clock.setSystemTime(tomorrow);
-  await page.reload();
-}
-
 async function closeDeal({ page, pressButton, selectOption }: PreviewDevice) {
   for (const status of ['Contacted', 'Viewing', 'Negotiating', 'Won']) {
     await pressButton(/Change status/);
@@ -86,7 +69,7 @@ test('a listing becomes a closed deal that a second device finds in the archive'
   await importCopiedLink(firstDevice, LISTING.url);
   await planFollowUpForTomorrow(firstDevice);
 
-  await restartTomorrow(firstDevice);
+  await restartNextDay(firstDevice);
   await firstDevice.locateText(FOLLOW_UP_NOTE).click();
   await closeDeal(firstDevice);
 

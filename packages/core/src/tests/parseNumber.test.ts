@@ -21,10 +21,19 @@ describe('parseNumber', () => {
     ['61,5 m²', 61.5],
     ['1.250,5 qm', 1250.5],
     ['0,125', 0.125],
-    ['3,57 %', 3.57],
     [',5', 0.5],
   ])('reads the measure %s as %d', (text, expected) => {
     expect(parseNumber(text, 'measure')).toEqual({ value: expected });
+  });
+
+  it('reads a percentage with its unit', () => {
+    expect(parseNumber('3,57 %', 'percent')).toEqual({ value: 3.57 });
+  });
+
+  it('reports the unit of another kind as invalid', () => {
+    expect(parseNumber('12.000 €', 'percent')).toEqual({
+      error: 'invalidNumber',
+    });
   });
 
   it.each([

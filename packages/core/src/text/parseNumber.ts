@@ -10,7 +10,11 @@ export type NumberKind = 'amount' | 'measure' | 'percent';
 export type DecimalSeparator = ',' | '.';
 
 const MAX_TEXT_LENGTH = 64;
-const UNIT_PATTERN = /^(€|euro?)|(€|euro?|m²|m2|qm|%)$/gi;
+const UNIT_PATTERNS: Record<NumberKind, RegExp> = {
+  amount: /^(€|euro?)|(€|euro?)$/gi,
+  measure: /(m²|m2|qm)$/i,
+  percent: /%$/,
+};
 const ZERO_CENTS_PATTERN = /[.,][-–—]+$/;
 const SINGLE_GROUP_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 // Captures: integer part, group separator, decimal separator, decimals.
@@ -22,8 +26,8 @@ const SCALE_SUFFIXES = [
 ];
 
 /**
- * Reads a number in German or English spelling, with an optional unit. An amount may be scaled, as
- * in "245 T€" or "1,2 Mio.". knownSeparator is the decimal separator that the text's source uses.
+ * Reads a number in German or English spelling, with or without the unit of its kind. An amount may be
+ * scaled, as in "245 T€" or "1,2 Mio.". knownSeparator is the source's decimal separator.
  */
 export function parseNumber(
   text: string,
@@ -33,7 +37,7 @@ export function parseNumber(
   const unitlessText = text
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(UNIT_PATTERN, '')
+    .replace(UNIT_PATTERNS[kind], '')
     .trim()
     .replace(ZERO_CENTS_PATTERN, '');
   if (unitlessText.length > MAX_TEXT_LENGTH) {

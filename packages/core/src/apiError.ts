@@ -18,7 +18,7 @@ export const API_ERROR_STATUSES = {
   invalid_purchase: 422,
   unreadable_file: 422,
   unsupported_workbook: 422,
-  malformed_csv: 422,
+  unsupported_encoding: 422,
   rate_limited: 429,
   quota_exceeded: 429,
   internal_error: 500,

@@ -121,11 +121,13 @@ export const scenes: Scene[] = [
       await pressButton(t('settings.importExport'));
       await captureScreen('menu');
       await pressButton(new RegExp(t('spreadsheet.menu.importTitle')));
-      await chooseFile(context, 'Ankauf.csv', createLongCsv(10_000));
-      await locateText(t('spreadsheet.preview.title')).waitFor();
-      // Unthrottled, the import ends before the screenshot is taken.
+      // Unthrottled, planning and importing end before the screenshots are taken.
       const devTools = await page.context().newCDPSession(page);
-      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+      await chooseFile(context, 'Ankauf.csv', createLongCsv(10_000));
+      await locateText(t('spreadsheet.preview.planning')).waitFor();
+      await captureScreen('planning');
+      await locateText(t('spreadsheet.preview.title')).waitFor();
       await pressButton(t('spreadsheet.preview.import', { count: 10_000 }));
       await captureScreen('progress');
     },

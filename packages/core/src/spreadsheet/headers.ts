@@ -8,10 +8,7 @@ import {
   type SpreadsheetField,
 } from './vocabulary';
 
-/** The header is expected among this many leading rows. */
-export const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_HEADER_LENGTH = 80;
-const MIN_RECOGNIZED_HEADER_COUNT = 2;
 
 // These patterns match the output of normalizeSearchText, in which "aktuell" is "aktull".
 const THOUSANDS_PATTERN = /\b(t eur|teur|k eur|keur|tsd|tausend|1 ?000)\b/;
@@ -22,11 +19,20 @@ const MONTHLY_PATTERN =
   /\b(p ?m|(pro|per|im) (monat|month|mon)|mtl|monat(l|liche?)?|monthly)\b/;
 const AREA_UNIT_PATTERN = /\b(m2|qm|sqm|quadratmeter)\b/;
 const FILLER_PATTERN =
-  /\b(in|eur|euro|ca|vb|netto|net|aktull(er?)?|gesamt|und|and|am|at|on|zu[mr]|de[rs]|\d+)\b/g;
+  /\b(in|eur|euro|ca|vb|netto|net|aktull(er?)?|gesamt|davon|und|and|am|at|on|zu[mr]|de[rs]|\d+)\b/g;
 const AGENT_PATTERN = /\b(maklers?|agent|broker)\b/;
 const OWNER_PATTERN = /\b(eigentumers?|verkaufers?|owner|seller)\b/;
 const CONTACT_PATTERN = /\b(kontakt|contact|ansprechpartner|anbieter)\b/;
-const QUALIFIABLE_FIELDS: SpreadsheetField[] = [
+const PROPERTY_PATTERN = /\b(objekt(e?s\b)?|immobilie\b|property\b)/;
+const UNIT_KEY_PATTERN = /^(pro|per|ist|soll|kalt|warm)?$/;
+const ADDRESS_FIELDS: SpreadsheetField[] = [
+  'address',
+  'street',
+  'houseNumber',
+  'zip',
+  'city',
+];
+const CONTACT_DETAIL_FIELDS: SpreadsheetField[] = [
   'contactName',
   'firstName',
   'company',
@@ -110,7 +116,14 @@ function findContactDetailCandidates(words: string): FieldCandidate[] {
   const detail = words.replace(rolePattern, '');
   return lookUpCandidates(
     getHeaderKey(detail) === 'name' ? 'contact' : detail,
-  ).filter(({ field }) => QUALIFIABLE_FIELDS.includes(field));
+  ).filter(({ field }) => CONTACT_DETAIL_FIELDS.includes(field));
+}
+
+/** "Objekt PLZ" outranks a plain "PLZ", which is then the owner's. */
+function findPropertyAddressCandidates(words: string): FieldCandidate[] {
+  return lookUpCandidates(words.replace(PROPERTY_PATTERN, ''))
+    .filter(({ field }) => ADDRESS_FIELDS.includes(field))
+    .map(candidate => ({ ...candidate, rank: -1 }));
 }
 
 function findCandidates(words: string): FieldCandidate[] {
@@ -123,7 +136,10 @@ function findCandidates(words: string): FieldCandidate[] {
   }
   const candidates = lookUpCandidates(words);
   if (candidates.length === 0) {
-    return findContactDetailCandidates(words);
+    return [
+      ...findPropertyAddressCandidates(words),
+      ...findContactDetailCandidates(words),
+    ];
   }
   return ANNUAL_PATTERN.test(words)
     ? candidates.map(candidate => ({
@@ -156,24 +172,7 @@ export function parseHeader(header: string): ParsedHeader {
   };
 }
 
-/** Returns the index of the leading row that names the most fields, or undefined if none names two. */
-export function findHeaderRowIndex(
-  rows: readonly string[][],
-): number | undefined {
-  const fieldCounts = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map(
-      row =>
-        new Set(
-          row
-            .filter(Boolean)
-            .flatMap(
-              cell => findCandidates(normalizeHeader(cell))[0]?.field ?? [],
-            ),
-        ).size,
-    );
-  const maxFieldCount = Math.max(...fieldCounts);
-  return maxFieldCount >= MIN_RECOGNIZED_HEADER_COUNT
-    ? fieldCounts.indexOf(maxFieldCount)
-    : undefined;
+/** Recognizes "in T€", "pro m²" or "Soll", which only qualify another header. */
+export function isUnitHeader(header: string): boolean {
+  return UNIT_KEY_PATTERN.test(getHeaderKey(normalizeHeader(header)));
 }

@@ -4,17 +4,18 @@
  */
 export const FIELD_HEADERS = {
   title:
-    'Titel, Title, Objekttitel, Bezeichnung, Objektbezeichnung, Objektname, Property name, Objekt, Immobilie, Liegenschaft, Property, Projekt, Projektname, Deal, Deal name, Überschrift, Kurzbeschreibung',
-  address:
-    'Adresse, Anschrift, Objektadresse, Objektanschrift, Adresse Objekt, Address, Property address, Full address',
+    'Titel, Title, Objekttitel, Bezeichnung, Objektbezeichnung, Objektname, Property name, Objekt, Immobilie, Liegenschaft, Property, Projekt, Projektname, Deal, Deal name, Überschrift, Kurzbeschreibung, Objekt/Lage, Anzeigentitel, Listing title',
+  address: 'Adresse, Anschrift, Address, Full address',
   street:
-    'Straße, Str., Straße Nr., Straße Hausnr., Straße Hausnummer, Str. Nr., Str. Hausnr., Objekt Straße, Street, Street address, Street name',
+    'Straße, Str., Straße Nr., Straße Hausnr., Straße Hausnummer, Str. Nr., Str. Hausnr., Street, Street address, Street name',
   houseNumber: 'Hausnummer, Hausnr., HNr., Hs.-Nr., House number, House no.',
-  zip: 'PLZ, Postleitzahl, Objekt PLZ, ZIP, ZIP code, Postcode, Postal code',
-  city: 'Ort, Stadt, PLZ Ort, PLZ Stadt, Objekt Ort, Ort Stadtteil, Stadt Stadtteil, Gemeinde, City, Town',
+  zip: 'PLZ, Postleitzahl, ZIP, ZIP code, Postcode, Postal code',
+  city: 'Ort, Stadt, PLZ Ort, PLZ Stadt, Ort Stadtteil, Stadt Stadtteil, Gemeinde, City, Town',
+  // Precedes country, so that "BY" under "Land" is Bavaria.
+  federalState: 'Bundesland, Federal state',
   country: 'Country, Staat, Ländercode',
   price:
-    'Angebotspreis, Asking price, Kaufpreis, KP, Preis, Price, Purchase price, List price, Verkaufspreis, Preisvorstellung, Kaufpreisvorstellung, Kaufpreisforderung, Asking',
+    'Angebotspreis, Asking price, Kaufpreis, KP, Preis, Price, Purchase price, List price, Verkaufspreis, Preisvorstellung, Kaufpreisvorstellung, Kaufpreisforderung, Asking, Verkehrswert',
   areaSqm:
     'Wohnfläche, Wfl., Wohnfl., WF, Living area, Living space, Floor area, Wohn-/Nutzfläche, Mietfläche, Gesamtfläche, Fläche, Größe, Size',
   rooms:
@@ -52,7 +53,6 @@ export const FIELD_HEADERS = {
   offerPrice:
     'Mein Angebot, Mein Gebot, Gebot, Eigenes Angebot, Unser Angebot, Kaufangebot, My offer, Your offer, Offer price, Bid',
   targetYieldPercent: 'Zielrendite, Wunschrendite, Target yield',
-  federalState: 'Bundesland, Federal state',
   transferTaxPercent: 'Grunderwerbsteuersatz, Transfer tax rate',
   notaryPercent: 'Notarsatz, Notary rate',
   brokerPercent: 'Provisionssatz, Commission rate',
@@ -86,7 +86,7 @@ export const AMBIGUOUS_FIELD_HEADERS: Partial<
   rejectionReason: 'Grund, Reason',
   sourceUrl:
     'Exposé, Inserat, Anzeige, Angebot, Quelle, Portal, Listing, Source',
-  followUpAt: 'Erinnerung, Frist, Nächster Termin, Termin, Reminder',
+  followUpAt: 'Erinnerung, Frist, Nächster Termin, Termin, Reminder, Due',
   viewingAt: 'Besichtigung, Viewing',
   agentName: 'Anbieter, Vermittler',
   offerPrice: 'Angebot, Offer',

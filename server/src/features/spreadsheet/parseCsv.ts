@@ -1,87 +1,82 @@
-import {
-  findHeaderRowIndex,
-  hasCellContent,
-  HEADER_SEARCH_ROW_COUNT,
-} from '@giebel/core';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { hasCellContent, MAX_SPREADSHEET_ROW_COUNT } from '@giebel/core';
 import Papa from 'papaparse';
-import { HttpError } from '../../http/HttpError';
+import { decodeText } from './decodeText';
 import { checkCellCount, checkRowCount } from './limits';
 
-const SAMPLE_BYTE_COUNT = 32 * 1024;
-const MAX_ASCII_BYTE = 0x7f;
-// Captures a quoted cell, whose line breaks are content.
-const LINE_BREAK_PATTERN = /("[^"]*")|\r\n?/g;
+/** Papa Parse prefers the earlier of two that fit equally well. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 32 * 1024;
+/** A first line that Excel does not show as a row. */
+const SEPARATOR_LINE_PATTERN = /^sep=.\r?\n/;
+/** Quoted text, a comma in a sentence, and a decimal comma. */
+const CELL_PUNCTUATION_PATTERN = /"[^"]*"|, |(?<=[;\t])[\d.]+,/g;
+/** The bound is Excel's maximum cell length, and keeps the regular expression's stack small. */
+const QUOTED_TEXT_SOURCE = '"[^"]*(?:""[^"]*){0,32767}"';
 
-/** chardet takes seconds for megabytes, so it gets the part where the encodings start to differ. */
-function getEncodingSample(bytes: Buffer): Buffer {
-  const index = Math.max(
-    0,
-    bytes.findIndex(byte => byte > MAX_ASCII_BYTE),
+/** Papa Parse compares the cell counts of lines, which title lines and punctuation would distort. */
+function guessDelimiter(text: string): string {
+  const sample = text
+    .slice(0, SAMPLE_LENGTH)
+    .replace(CELL_PUNCTUATION_PATTERN, '')
+    .split(/[\r\n]/)
+    .filter(line => DELIMITERS.some(delimiter => line.includes(delimiter)))
+    .join('\n');
+  return Papa.parse(sample, { delimitersToGuess: DELIMITERS }).meta.delimiter;
+}
+
+/**
+ * Papa Parse expects one kind of line break, and takes any quotation mark at the start of a cell
+ * for an opening one. A cell such as `"Alte Mühle" Grimma` is therefore quoted as a whole.
+ */
+function normalizeCsv(text: string, delimiter: string): string {
+  const cellCharacter = `[^${delimiter}\r\n]`;
+  const pattern = new RegExp(
+    `(?<!${cellCharacter})(?:(${QUOTED_TEXT_SOURCE}) *(?!${cellCharacter})|("${cellCharacter}*))|\r\n?`,
+    'g',
   );
-  return bytes.subarray(
-    index - (index % SAMPLE_BYTE_COUNT),
-    index + SAMPLE_BYTE_COUNT,
+  return text.replace(
+    pattern,
+    (_match, quotedCell?: string, unquotedCell?: string) =>
+      unquotedCell
+        ? `"${unquotedCell.replaceAll('"', '""')}"`
+        : (quotedCell ?? '\n'),
   );
 }
 
-function decodeText(bytes: Buffer): string {
-  // Excel writes Unicode or Windows-1252, which chardet confuses with Windows-1250 in short lists.
-  const detected = chardet.detect(getEncodingSample(bytes));
-  const encoding = detected?.startsWith('UTF') ? detected : 'windows-1252';
-  const text = iconv.decode(bytes, encoding);
-  if (text.includes('\0')) {
-    throw new HttpError(
-      'unreadable_file',
-      'The body is neither text nor an XLSX workbook',
-    );
-  }
-  return text;
-}
-
-/** Lets Papa Parse guess from the header alone: a title line and decimal commas would mislead it. */
-function getHeaderDelimiter(text: string): string | undefined {
-  const lines = text
-    .split('\n', HEADER_SEARCH_ROW_COUNT)
-    .map(line => Papa.parse<string[]>(line));
-  const headerIndex = findHeaderRowIndex(
-    lines.map(({ data }) => data[0] ?? []),
-  );
-  return headerIndex === undefined
-    ? undefined
-    : lines[headerIndex]?.meta.delimiter;
+/** Refuses a long file from its first rows, before all of its text is processed. */
+function checkLeadingRows(text: string, delimiter: string): void {
+  const { data } = Papa.parse<string[]>(text, {
+    delimiter,
+    preview: 3 * MAX_SPREADSHEET_ROW_COUNT,
+    // Fast mode splits the whole text despite preview.
+    fastMode: false,
+  });
+  checkRowCount(data.filter(hasCellContent).length);
 }
 
 export function parseCsv(bytes: Buffer): string[][] {
-  // Papa Parse expects one kind of line break per file.
-  const text = decodeText(bytes).replace(
-    LINE_BREAK_PATTERN,
-    (_match, quotedCell?: string) => quotedCell ?? '\n',
-  );
+  const text = decodeText(bytes).replace(SEPARATOR_LINE_PATTERN, '');
+  const delimiter = guessDelimiter(text);
+  checkLeadingRows(text, delimiter);
+
   const rows: string[][] = [];
+  let rowIndex = 0;
   let nonEmptyRowCount = 0;
   let cellCount = 0;
-  let rowNumber = 0;
 
-  Papa.parse<string[]>(text.replace(/\n$/, ''), {
-    delimiter: getHeaderDelimiter(text),
+  Papa.parse<string[]>(normalizeCsv(text, delimiter), {
+    delimiter,
     newline: '\n',
-    step({ data: row, errors }) {
-      rowNumber += 1;
+    fastMode: false,
+    step({ data: row }) {
       cellCount += row.length;
-      if (errors.some(error => error.type === 'Quotes')) {
-        throw new HttpError(
-          'malformed_csv',
-          `Row ${rowNumber} has an unbalanced quotation mark`,
-        );
-      }
       if (hasCellContent(row)) {
         nonEmptyRowCount += 1;
         checkRowCount(nonEmptyRowCount);
         checkCellCount(cellCount);
-        rows[rowNumber - 1] = row;
+        rows[rowIndex] = row;
       }
+      rowIndex += 1;
     },
   });
   return Array.from(rows, (row = []) => row);

@@ -1,13 +1,15 @@
-import { formatCellNumber, type Worksheet } from '@giebel/core';
+import { formatCellNumber, getCellKey, type Worksheet } from '@giebel/core';
 import moment from 'moment';
 import readExcelFile from 'read-excel-file/universal';
 import { HttpError } from '../../http/HttpError';
 import { checkCellCount, checkRowCount, checkUnpackedSize } from './limits';
+import type { NumberScale } from './numberScales';
 import { readSheetLayouts, type CellRange } from './sheetLayout';
 import { unpackWorkbook } from './unpackWorkbook';
 
 /** Excel shows 15 significant digits, which hides the rounding error of a formula. */
 const EXCEL_PRECISION = 15;
+const PERCENT_DECIMAL_COUNT = 4;
 const SECOND_MS = 1000;
 
 /** A date cell has no time zone: its UTC fields are the wall-clock time. */
@@ -19,9 +21,17 @@ function formatDateCell(date: Date): string {
     : time.format('YYYY-MM-DD HH:mm').replace(' 00:00', '');
 }
 
-function formatCell(value: unknown): string {
+function formatNumberCell(value: number, scale?: NumberScale): string {
+  const digits =
+    scale === '%'
+      ? (value * 100).toFixed(PERCENT_DECIMAL_COUNT)
+      : value.toPrecision(EXCEL_PRECISION);
+  return formatCellNumber(Number(digits), '.') + (scale ?? '');
+}
+
+function formatCell(value: unknown, scale?: NumberScale): string {
   if (typeof value === 'number') {
-    return formatCellNumber(Number(value.toPrecision(EXCEL_PRECISION)), '.');
+    return formatNumberCell(value, scale);
   }
   return value instanceof Date ? formatDateCell(value) : String(value ?? '');
 }
@@ -49,7 +59,14 @@ async function readWorksheets(bytes: Buffer): Promise<Worksheet[]> {
     .filter(({ data }) => data.length > 0)
     .map(({ sheet: name, data }) => {
       const layout = layouts.find(candidate => candidate.name === name);
-      const rows = data.map(row => row.map(formatCell));
+      const rows = data.map((row, rowIndex) =>
+        row.map((value, columnIndex) =>
+          formatCell(
+            value,
+            layout?.scales.get(getCellKey(rowIndex, columnIndex)),
+          ),
+        ),
+      );
       fillMergedRows(rows, layout?.mergedRanges ?? []);
       return { name, rows, links: layout?.links };
     });

@@ -1,14 +1,20 @@
 import path from 'node:path/posix';
 import { getCellKey, httpUrlSchema } from '@giebel/core';
-import { load } from 'cheerio/slim';
 import { HttpError } from '../../http/HttpError';
+import { listAttributes } from './listAttributes';
+import {
+  listStyleScales,
+  type NumberScale,
+  type StyleScales,
+} from './numberScales';
 import type { WorkbookParts } from './unpackWorkbook';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
+const STYLES_PATH = 'xl/styles.xml';
 const LETTER_COUNT = 26;
-// Captures a cell's address, or the target of a HYPERLINK formula, or neither for a cell's value.
+// Captures a cell's address and style index, or the target of a HYPERLINK formula, or nothing for a value.
 const CELL_TOKEN_PATTERN =
-  /<(?:\w+:)?(?:c\s[^<>]*?\br=["']([A-Z]+\d+)|f>HYPERLINK\((?:"|&quot;)(https?:[^"<]+?)(?:"|&quot;)[,)]|v>[^<]|is>)/g;
+  /<(?:\w+:)?(?:c\s[^<>]*?\br=["']([A-Z]+\d+)(?:[^<>]*?\bs=["'](\d+))?|f\b[^<>]*>HYPERLINK\((?:"|&quot;)(https?:[^"<]+?)(?:"|&quot;)[,)]|v>[^<]|is>)/g;
 
 export interface CellRange {
   rowIndex: number;
@@ -23,6 +29,8 @@ interface SheetLayout {
   /** The area from A1 to the last filled row and column. */
   cellCount: number;
   links: Record<string, string>;
+  /** By getCellKey, as are links. */
+  scales: Map<string, NumberScale>;
   mergedRanges: CellRange[];
 }
 
@@ -42,16 +50,6 @@ function parseRange(reference = ''): CellRange {
   };
 }
 
-/** Parses only the matching tags, since a document tree of a whole sheet takes seconds. */
-function listAttributes(xml: string | undefined, tagName: string) {
-  const tags = xml?.match(new RegExp(`<(\\w+:)?${tagName}\\s[^<]*`, 'g')) ?? [];
-  return load(tags.join(''), { xml: true })
-    .root()
-    .find('*')
-    .toArray()
-    .map(element => element.attribs);
-}
-
 function readRelationships(parts: WorkbookParts, partPath: string) {
   const { dir, base } = path.parse(partPath);
   const xml = parts.get(`${dir}/_rels/${base}.rels`);
@@ -60,19 +58,27 @@ function readRelationships(parts: WorkbookParts, partPath: string) {
   );
 }
 
-function scanCells(sheetXml: string) {
+function scanCells(sheetXml: string, styleScales: StyleScales) {
   const rowIndexes = new Set<number>();
   const formulaLinks: [string, string][] = [];
+  const scales = new Map<string, NumberScale>();
   let address = '';
+  let scale: NumberScale | undefined;
   let rowCount = 0;
   let columnCount = 0;
-  for (const [, cellAddress, url] of sheetXml.matchAll(CELL_TOKEN_PATTERN)) {
+  for (const [, cellAddress, styleIndex, url] of sheetXml.matchAll(
+    CELL_TOKEN_PATTERN,
+  )) {
     if (cellAddress) {
       address = cellAddress;
+      scale = styleScales[Number(styleIndex ?? 0)];
     } else if (url) {
       formulaLinks.push([address, url.replaceAll('&amp;', '&')]);
     } else {
       const { rowIndex, columnIndex } = parseRange(address);
+      if (scale) {
+        scales.set(getCellKey(rowIndex, columnIndex), scale);
+      }
       rowIndexes.add(rowIndex);
       rowCount = Math.max(rowCount, rowIndex + 1);
       columnCount = Math.max(columnCount, columnIndex + 1);
@@ -82,13 +88,18 @@ function scanCells(sheetXml: string) {
     nonEmptyRowCount: rowIndexes.size,
     cellCount: rowCount * columnCount,
     formulaLinks,
+    scales,
   };
 }
 
-function readSheetLayout(parts: WorkbookParts, sheetPath: string) {
+function readSheetLayout(
+  parts: WorkbookParts,
+  sheetPath: string,
+  styleScales: StyleScales,
+) {
   const xml = parts.get(sheetPath) ?? '';
   const targets = readRelationships(parts, sheetPath);
-  const { formulaLinks, ...size } = scanCells(xml);
+  const { formulaLinks, ...cellLayout } = scanCells(xml, styleScales);
   const insertedLinks = listAttributes(xml, 'hyperlink').map(link => [
     link.ref,
     targets.get(link['r:id']),
@@ -104,7 +115,7 @@ function readSheetLayout(parts: WorkbookParts, sheetPath: string) {
   const mergedRanges = listAttributes(xml, 'mergeCell').map(({ ref }) =>
     parseRange(ref),
   );
-  return { ...size, links, mergedRanges };
+  return { ...cellLayout, links, mergedRanges };
 }
 
 export function readSheetLayouts(parts: WorkbookParts): SheetLayout[] {
@@ -115,8 +126,12 @@ export function readSheetLayouts(parts: WorkbookParts): SheetLayout[] {
     );
   }
   const targets = readRelationships(parts, WORKBOOK_PATH);
+  const styleScales = listStyleScales(parts.get(STYLES_PATH));
   return listAttributes(parts.get(WORKBOOK_PATH), 'sheet').map(sheet => {
     const sheetPath = path.resolve('/xl', targets.get(sheet['r:id']) ?? '');
-    return { name: sheet.name, ...readSheetLayout(parts, sheetPath.slice(1)) };
+    return {
+      name: sheet.name,
+      ...readSheetLayout(parts, sheetPath.slice(1), styleScales),
+    };
   });
 }

@@ -19,7 +19,7 @@ const REFUSAL_CODES = [
   'workbook_too_large',
   'unsupported_workbook',
   'unreadable_file',
-  'malformed_csv',
+  'unsupported_encoding',
 ] as const;
 
 export class SpreadsheetFileError extends Error {

@@ -63,25 +63,25 @@ export function ColumnEditor({ sheetMapping, onDone }: ColumnEditorProps) {
   return (
     <>
       <ScreenContent>
-        {table.isHeaderRecognized ? (
-          <Text color="secondary">{t('spreadsheet.columns.message')}</Text>
-        ) : (
-          <View className="gap-3">
+        <View className="gap-3">
+          {table.isHeaderRecognized ? (
+            <Text color="secondary">{t('spreadsheet.columns.message')}</Text>
+          ) : (
             <Banner
               tone="warning"
               icon={TriangleAlert}
               title={t('spreadsheet.columns.unrecognizedTitle')}
               message={t('spreadsheet.columns.unrecognizedMessage')}
             />
-            <Card>
-              <SwitchRow
-                title={t('spreadsheet.columns.hasHeader')}
-                isOn={sheetMapping.hasHeader}
-                onChange={sheetMapping.setHasHeader}
-              />
-            </Card>
-          </View>
-        )}
+          )}
+          <Card>
+            <SwitchRow
+              title={t('spreadsheet.columns.hasHeader')}
+              isOn={table.hasHeader}
+              onChange={sheetMapping.setHasHeader}
+            />
+          </Card>
+        </View>
         <SectionHeader title={t('spreadsheet.columns.title')} />
         <CardList>
           {columns.map(({ header, index, examples }) => {

@@ -6,6 +6,7 @@ import {
   Card,
   CardFlatList,
   ScreenFooter,
+  Spinner,
   Text,
 } from '../../../shared/ui';
 import type { NewRow } from '../domain/planImport';
@@ -27,7 +28,7 @@ export function ImportPreview({
 }: PropsWithChildren<ImportPreviewProps>) {
   const { t } = useTranslation();
   const preview = useImportPreview(sheetMapping);
-  const { filter, plan, rows } = preview;
+  const { filter, isPlanning, plan, rows } = preview;
   const count = plan.newRows.length;
   const startImport = () => onImport(plan.newRows);
   return (
@@ -38,13 +39,16 @@ export function ImportPreview({
           <View className="gap-3 pb-2">
             {plan.excessRowCount > 0 && <PropertyLimitBanner {...preview} />}
             {children}
-            <PlanSummary {...preview} />
+            {!isPlanning && <PlanSummary {...preview} />}
           </View>
         }
         emptyState={
-          <Card className="p-5">
+          <Card className="gap-3 p-5">
+            {isPlanning && <Spinner />}
             <Text color="secondary" className="text-center">
-              {t(`spreadsheet.preview.empty.${filter}`)}
+              {isPlanning
+                ? t('spreadsheet.preview.planning')
+                : t(`spreadsheet.preview.empty.${filter}`)}
             </Text>
           </Card>
         }
@@ -68,7 +72,11 @@ export function ImportPreview({
           </>
         ) : (
           <Button
-            label={t('spreadsheet.preview.import', { count })}
+            label={
+              isPlanning
+                ? t('spreadsheet.preview.importPending')
+                : t('spreadsheet.preview.import', { count })
+            }
             isDisabled={count === 0}
             onPress={startImport}
           />

@@ -1,11 +1,11 @@
 import {
   getListingKey,
   groupBy,
-  memoizeByIdentity,
   normalizeSearchText,
   type Property,
 } from '@giebel/core';
-import type { ImportRow, RowRecords } from './rows/readRows';
+import { mapInTimeSlices } from './mapInTimeSlices';
+import type { ReadableRow, RowRecords } from './rows/readRows';
 
 export type Duplicate = { propertyTitle: string } | { rowNumber: number };
 
@@ -24,62 +24,69 @@ function findListingKey(sourceUrl: string | null): string | undefined {
   return /[:/?].*\d/.test(key) ? key : undefined;
 }
 
-const getPropertyKeys = memoizeByIdentity(
-  (property: RowRecords['property']) => {
-    const { title, street, zip, city, areaSqm, rooms, price, sourceUrl } =
-      property;
-    const description = normalizeKeyText([title, street, zip, city].join('|'));
-    const listing = findListingKey(sourceUrl);
-    return {
-      content: [description, areaSqm, rooms, price, listing].join('|'),
-      listing,
-      // Survives a price change, but "ETW" in "Leipzig" alone identifies nothing.
-      location: street || areaSqm ? `${description}|${areaSqm}` : undefined,
-    };
-  },
-);
+function getPropertyKeys(property: RowRecords['property'], id?: string) {
+  const { title, street, zip, city, areaSqm, rooms, price, sourceUrl } =
+    property;
+  const description = normalizeKeyText([title, street, zip, city].join('|'));
+  const listing = findListingKey(sourceUrl);
+  return {
+    id,
+    content: [description, areaSqm, rooms, price, listing].join('|'),
+    listing,
+    // Survives a price change, but "ETW" in "Leipzig" alone identifies nothing.
+    location: street || areaSqm ? `${description}|${areaSqm}` : undefined,
+  };
+}
 
-/** Two equal flats in one house differ in some column, which is in the notes. */
-function getRepetitionKey({ property, exportedId }: RowRecords): string {
-  const { content, listing } = getPropertyKeys(property);
-  return [content, exportedId, listing ? '' : property.notes].join('|');
+function getRowKeys({ rowNumber, records }: ReadableRow) {
+  const keys = getPropertyKeys(records.property, records.exportedId);
+  // Two equal flats in one house differ in some column, which is in the notes.
+  const notes = keys.listing ? '' : records.property.notes;
+  return {
+    rowNumber,
+    keys,
+    repetitionKey: [keys.content, keys.id, notes].join('|'),
+  };
 }
 
 /**
  * Returns the rows that repeat an earlier row or a stored property, by row number. Each property
  * accounts for one row only, so an interrupted import can be resumed even among similar rows.
  */
-export function findDuplicates(
-  rows: ImportRow[],
+export async function findDuplicates(
+  rows: ReadableRow[],
   properties: readonly Property[],
-): Map<number, Duplicate> {
+  signal?: AbortSignal,
+): Promise<Map<number, Duplicate>> {
   const duplicates = new Map<number, Duplicate>();
-  const readRows = rows.flatMap(({ rowNumber, records }) =>
-    records ? { rowNumber, records } : [],
-  );
-
+  const keyedRows = await mapInTimeSlices(rows, getRowKeys, signal);
   const firstRowNumbers = new Map<string, number>();
-  for (const { rowNumber, records } of readRows) {
-    const key = getRepetitionKey(records);
-    const firstRowNumber = firstRowNumbers.get(key);
+  for (const { rowNumber, repetitionKey } of keyedRows) {
+    const firstRowNumber = firstRowNumbers.get(repetitionKey);
     if (firstRowNumber === undefined) {
-      firstRowNumbers.set(key, rowNumber);
+      firstRowNumbers.set(repetitionKey, rowNumber);
     } else {
       duplicates.set(rowNumber, { rowNumber: firstRowNumber });
     }
   }
 
-  const unmatchedProperties = new Set(properties);
+  const unmatchedProperties = new Set(
+    await mapInTimeSlices(
+      properties,
+      property => ({
+        title: property.title,
+        keys: getPropertyKeys(property, property.id),
+      }),
+      signal,
+    ),
+  );
   for (const keyName of KEY_NAMES) {
-    const getKey = (
-      property: RowRecords['property'],
-      id: string | undefined,
-    ) => (keyName === 'id' ? id : getPropertyKeys(property)[keyName]);
-    const propertiesByKey = groupBy(Array.from(unmatchedProperties), property =>
-      getKey(property, property.id),
+    const propertiesByKey = groupBy(
+      Array.from(unmatchedProperties),
+      ({ keys }) => keys[keyName],
     );
-    for (const { rowNumber, records } of readRows) {
-      const key = getKey(records.property, records.exportedId);
+    for (const { rowNumber, keys } of keyedRows) {
+      const key = keys[keyName];
       const match =
         key && !duplicates.has(rowNumber) && propertiesByKey.get(key)?.pop();
       if (match) {

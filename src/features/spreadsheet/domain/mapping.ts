@@ -7,6 +7,7 @@ import {
 import type { CellProblem } from './cells/cellResult';
 import { isPlaceholder } from './cells/cellText';
 import { parseCell } from './cells/parseCell';
+import { suggestFields } from './suggestFields';
 import { getCellLink, type Table } from './table';
 
 const SAMPLE_COUNT = 20;
@@ -154,11 +155,16 @@ export function detectMapping(table: Table): Mapping {
   const candidates = table.headers.map((header, index) =>
     selectCandidate(table, header, index),
   );
+  const fields = resolveByContext(
+    resolveCompetingColumns(candidates),
+    table.headers,
+  );
   return {
-    targets: resolveByContext(
-      resolveCompetingColumns(candidates),
-      table.headers,
-    ),
+    targets: table.isHeaderRecognized
+      ? fields
+      : suggestFields(fields, index =>
+          listColumnValues(table, index, SAMPLE_COUNT),
+        ),
     statusByText: new Map(),
   };
 }

@@ -1,10 +1,10 @@
 import type { Contact, Property } from '@giebel/core';
 import { ContactMatcher, type PlannedContact } from './ContactMatcher';
 import { findDuplicates, type Duplicate } from './findDuplicates';
-import type { ImportRow, RowRecords } from './rows/readRows';
+import { mapInTimeSlices } from './mapInTimeSlices';
+import type { ImportRow, ReadableRow } from './rows/readRows';
 
-export interface NewRow extends ImportRow {
-  records: RowRecords;
+export interface NewRow extends ReadableRow {
   plannedContacts: PlannedContact[];
 }
 
@@ -24,42 +24,49 @@ export interface ImportPlan {
   taskCount: number;
 }
 
-export interface AccountRecords {
+interface AccountRecords {
   properties: readonly Property[];
   contacts: readonly Contact[];
   remainingPropertyCount: number;
 }
 
-export function planImport(
+function planContacts(matcher: ContactMatcher, row: ReadableRow): NewRow {
+  const contacts = row.records.contacts.map(contact =>
+    matcher.resolveContact(contact),
+  );
+  return { ...row, plannedContacts: Array.from(new Set(contacts)) };
+}
+
+export async function planImport(
   rows: ImportRow[],
   account: AccountRecords,
-): ImportPlan {
-  const duplicates = findDuplicates(rows, account.properties);
+  signal?: AbortSignal,
+): Promise<ImportPlan> {
+  const readableRows = rows.filter(
+    (row): row is ReadableRow => row.records !== undefined,
+  );
+  const duplicates = await findDuplicates(
+    readableRows,
+    account.properties,
+    signal,
+  );
+  const uniqueRows = readableRows.filter(row => !duplicates.has(row.rowNumber));
   const matcher = new ContactMatcher(account.contacts);
-  const newRows: NewRow[] = [];
-  const duplicateRows: DuplicateRow[] = [];
-  let excessRowCount = 0;
-  for (const row of rows) {
-    const { records } = row;
-    const duplicate = duplicates.get(row.rowNumber);
-    if (duplicate) {
-      duplicateRows.push({ ...row, duplicate });
-    } else if (records && newRows.length >= account.remainingPropertyCount) {
-      excessRowCount += 1;
-    } else if (records) {
-      const contacts = new Set(
-        records.contacts.map(contact => matcher.resolveContact(contact)),
-      );
-      newRows.push({ ...row, records, plannedContacts: Array.from(contacts) });
-    }
-  }
+  const newRows = await mapInTimeSlices(
+    uniqueRows.slice(0, account.remainingPropertyCount),
+    row => planContacts(matcher, row),
+    signal,
+  );
   const newContacts = newRows
     .flatMap(row => row.plannedContacts)
     .filter(contact => !contact.storedContact);
   return {
     newRows,
-    excessRowCount,
-    duplicateRows,
+    excessRowCount: uniqueRows.length - newRows.length,
+    duplicateRows: rows.flatMap(row => {
+      const duplicate = duplicates.get(row.rowNumber);
+      return duplicate ? { ...row, duplicate } : [];
+    }),
     problemRows: rows.filter(
       row => row.problems.length > 0 && !duplicates.has(row.rowNumber),
     ),

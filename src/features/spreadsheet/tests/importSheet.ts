@@ -11,7 +11,7 @@ export async function importSheet(
   onProgress = jest.fn(),
   signal?: AbortSignal,
 ) {
-  const plan = planImport(readSheet(sheet), {
+  const plan = await planImport(await readSheet(sheet), {
     properties: context.store.listRecords('property'),
     contacts: context.store.listRecords('contact'),
     remainingPropertyCount: getRemainingPropertyCount(context),

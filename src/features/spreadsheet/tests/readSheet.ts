@@ -13,3 +13,8 @@ export function readSheet(sheet: Worksheet) {
   const table = createTable(sheet);
   return readRows(table, detectMapping(table), new Date(TEST_NOW));
 }
+
+export async function readFirstRow(...lines: string[]) {
+  const [row] = await readSheet(buildSheet(...lines));
+  return { ...row?.records, problems: row?.problems };
+}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   getControl,
@@ -12,11 +12,19 @@ import { createErrorResponse } from '../../../../test/fakes/fakeApi';
 import { buildSheet } from './readSheet';
 
 const ROUTE = 'POST /import/spreadsheet';
+const PLANNING_TIMEOUT_MS = 10_000;
 
 async function openImport(options?: AppOptions) {
   const app = await renderApp(options);
   await pressButton('Bring in your spreadsheet');
   return app;
+}
+
+function waitForPreview() {
+  return waitFor(
+    () => expect(screen.queryAllByText(/^Checking for/).length).toBe(0),
+    { timeout: PLANNING_TIMEOUT_MS },
+  );
 }
 
 async function uploadFile(response: object, options?: AppOptions) {
@@ -25,6 +33,7 @@ async function uploadFile(response: object, options?: AppOptions) {
   app.services.fileService.setPickedFile();
   await pressButton('Choose a file');
   await runAndSettle();
+  await waitForPreview();
   return app;
 }
 
@@ -77,6 +86,7 @@ describe('spreadsheet import', () => {
     await selectPickerValue('Summe', 'price');
     await selectPickerValue('heiß', 'negotiating');
     await pressButton('Show preview');
+    await waitForPreview();
     await pressButton('Import 1 property');
 
     expect(await app.readRecords('property')).toMatchObject([

@@ -9,7 +9,7 @@ export interface Address {
 
 const ZIP_PATTERN = /\b(?:DE?-)?(\d{5})\b/;
 const STREET_PATTERN =
-  /\d|(str\.?|stra(ß|ss)e|weg|allee|platz|gasse|ring|damm|ufer|chaussee)$/i;
+  /\d|^(am|an|auf|im|in|zu[mr]|unter|hinter) |(str\.?|stra(ß|ss)e|weg|allee|platz|gasse|\bring|damm|ufer|chaussee)$/i;
 
 const COUNTRY_NAMES = {
   DE: 'Deutschland, Germany, D, DEU, BRD',
@@ -92,8 +92,12 @@ export function splitAddress(text: string): Address {
   const [zipText = '', zip = ''] = ZIP_PATTERN.exec(text) ?? [];
   const parts = splitAddressParts(zip ? text.replace(zipText, ',') : text);
   const streetParts = parts.filter(part => STREET_PATTERN.test(part));
-  // "Am Markt, Leipzig" has neither a house number nor a typical ending.
-  if (streetParts.length === 0 && parts.length > 1) {
+  // In "Neumarkt, 04109 Leipzig", only the position before the ZIP marks the street.
+  if (
+    streetParts.length === 0 &&
+    parts.length > 1 &&
+    text.indexOf(zipText) > 0
+  ) {
     streetParts.push(...parts.slice(0, 1));
   }
   return {

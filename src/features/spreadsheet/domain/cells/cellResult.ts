@@ -11,6 +11,7 @@ export type CellProblem =
   | 'ambiguousDate'
   | 'missingYear'
   | 'invalidZip'
+  | 'conflictingAddress'
   | 'invalidUrl'
   | 'invalidEmail'
   | 'invalidPhone'

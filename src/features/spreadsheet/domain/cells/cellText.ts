@@ -4,6 +4,8 @@ const NUMBER_LIKE_PATTERN = /^(0\d+|\d{12,}|\d+([-./:,e]\d+)+)$/i;
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 const PLACEHOLDER_PATTERN =
   /^([-–—?/.]+( ?€)?|k\. ?a\.?|n[./] ?[av]\.?|na|nan|null|none|tbd|unbekannt|unknown|#(nv|n\/a|div\/0!|wert!|value!|bezug!|ref!|name\?))$/i;
+const DITTO_PATTERN =
+  /^\s*([-–]* ?["“”„] ?[-–]*|ditt?o|dto\.?|s\. ?o\.?|siehe oben)\s*$/i;
 
 /** Makes Excel keep text as it is. unescapeCellText and trimming reverse it. */
 export function escapeCellText(text: string): string {
@@ -28,6 +30,16 @@ export function unescapeCellText(cell: string): string {
 /** Recognizes what people and Excel write in place of a value, such as "k. A." or "#NV". */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
+}
+
+/** Replaces "dito", "s. o." and ditto marks with the cell above. */
+export function resolveDittoCells(
+  cells: string[],
+  previousCells: string[],
+): string[] {
+  return cells.map((cell, index) =>
+    DITTO_PATTERN.test(cell) ? (previousCells[index] ?? cell) : cell,
+  );
 }
 
 export function truncateText(text: string, maxLength: number): string {

@@ -3,6 +3,7 @@ import {
   type DecimalSeparator,
   type ParsedNumber,
 } from '@giebel/core';
+import type { CellResult } from './cellResult';
 
 /** Excel writes a long number to CSV as it displays it, such as 4,91714E+11. */
 export const EXPONENT_PATTERN = /\de[+-]?\d/i;
@@ -28,6 +29,17 @@ export function detectDecimalSeparator(
   return /\d\.(\d{1,2}|\d{4,})(?![\d.,])|\d,\d{3}[.,]\d/.test(text)
     ? '.'
     : undefined;
+}
+
+/** An amount in euros has no three decimals, so "189.000" also proves the comma. */
+export function detectAmountDecimalSeparator(
+  text: string,
+): DecimalSeparator | undefined {
+  const [, groupSeparator] = /^[1-9]\d{0,2}([.,])\d{3}( ?€)?$/.exec(text) ?? [];
+  if (!groupSeparator) {
+    return undefined;
+  }
+  return groupSeparator === '.' ? ',' : '.';
 }
 
 export function parseMeasureCell(
@@ -81,10 +93,17 @@ export function parseRoomsCell(
   );
 }
 
-/** A workbook stores a cell that shows "3,57 %" as 0.0357. */
-export function parsePercentCell(text: string): ParsedNumber {
+/** A cell without a percent format holds 3,57% as 0.0357. */
+export function parsePercentCell(
+  text: string,
+  separator?: DecimalSeparator,
+): CellResult<number> {
   if (/^(provisionsfrei|keine|ohne)$/i.test(text)) {
     return { value: 0 };
+  }
+  // Under "Grunderwerbsteuer", 12.000 is an amount and not 12%.
+  if (detectAmountDecimalSeparator(text) === (separator ?? ',')) {
+    return { error: 'outOfRange' };
   }
   const result = parseNumber(text, 'percent');
   return 'value' in result &&

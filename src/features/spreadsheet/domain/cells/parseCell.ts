@@ -55,6 +55,8 @@ const parseArea: CellParser<number> = (text, format) =>
   parseMeasureCell(text, format.decimalSeparator);
 const parseRooms: CellParser<number> = (text, format) =>
   parseRoomsCell(text, format.decimalSeparator);
+const parsePercent: CellParser<number> = (text, format) =>
+  parsePercentCell(text, format.decimalSeparator);
 const parseReason: CellParser<RejectionReason> = text => ({
   value: findRejectionReason(text) ?? 'other',
   isPartial: true,
@@ -117,17 +119,11 @@ const PARSERS = {
   monthlyCosts: limitParser(parseAmount, property.monthlyCosts),
   annualCosts: limitParser(parseAmount, property.monthlyCosts),
   offerPrice: limitParser(parsePrice, property.offerPrice),
-  targetYieldPercent: limitParser(
-    parsePercentCell,
-    property.targetYieldPercent,
-  ),
+  targetYieldPercent: limitParser(parsePercent, property.targetYieldPercent),
   federalState: parseFederalStateCell,
-  transferTaxPercent: limitParser(
-    parsePercentCell,
-    property.transferTaxPercent,
-  ),
-  notaryPercent: limitParser(parsePercentCell, property.notaryPercent),
-  brokerPercent: limitParser(parsePercentCell, property.brokerPercent),
+  transferTaxPercent: limitParser(parsePercent, property.transferTaxPercent),
+  notaryPercent: limitParser(parsePercent, property.notaryPercent),
+  brokerPercent: limitParser(parsePercent, property.brokerPercent),
   imageUrl: parseUrl,
   createdAt: parseDate,
   statusChangedAt: parseDate,

@@ -16,7 +16,7 @@ const STATUS_RULES: [RegExp, PropertyStatus | null][] = [
     'rejected',
   ],
   [
-    /\b(nicht|kein\w*|not|no|evtl|vielleicht)\b|\?|angebot erhalten|(besichtigung|termin) abgesagt/,
+    /\b(nicht|kein\w*|not|no|evtl|vielleicht|wird|soll|fast|to be|unverkauft|anderweitig reserviert)\b|n['’]t\b|\?|angebot erhalten|(besichtigung|termin) abgesagt/,
     null,
   ],
   [

@@ -11,6 +11,8 @@ export type RowProblem =
       code:
         | 'missingTitle'
         | 'aboveHeader'
+        | 'otherTable'
+        | 'joinedRows'
         | 'summaryRow'
         | 'extraCells'
         | 'titleOnly'

@@ -5,18 +5,16 @@ import {
 } from '@giebel/core';
 import { getUnanimousValue, type SheetConventions } from '../cells/cellResult';
 import { detectDateOrder } from '../cells/dateCell';
-import { detectDecimalSeparator } from '../cells/numberCell';
+import {
+  detectAmountDecimalSeparator,
+  detectDecimalSeparator,
+} from '../cells/numberCell';
 import type { CellFormat } from '../cells/parseCell';
 import type { ColumnTarget } from '../mapping';
 import { getColumnLetters, type Table } from '../table';
 
-const NUMBER_TARGETS: ColumnTarget[] = [
-  'price',
-  'areaSqm',
-  'rooms',
-  'monthlyRent',
-  'annualRent',
-];
+const AMOUNT_TARGETS: ColumnTarget[] = ['price', 'monthlyRent', 'annualRent'];
+const NUMBER_TARGETS: ColumnTarget[] = [...AMOUNT_TARGETS, 'areaSqm', 'rooms'];
 const DATE_TARGETS: ColumnTarget[] = ['followUpAt', 'viewingAt', 'createdAt'];
 
 export interface Column {
@@ -32,19 +30,29 @@ export interface Column {
 }
 
 function detectConventions(
-  { rows }: Table,
+  { headers, rows, isWorkbook }: Table,
   targets: ColumnTarget[],
 ): SheetConventions {
+  const listColumnCells = (index: number) =>
+    rows.map(({ cells }) => cells[index]?.trim() ?? '');
   const listCells = (selectedTargets: ColumnTarget[]) =>
     targets.flatMap((target, index) =>
-      selectedTargets.includes(target)
-        ? rows.map(({ cells }) => cells[index]?.trim() ?? '')
+      selectedTargets.includes(target) ? listColumnCells(index) : [],
+    );
+  const listEuroCells = () =>
+    targets.flatMap((target, index) =>
+      AMOUNT_TARGETS.includes(target) &&
+      parseHeader(headers[index] ?? '').multiplier === 1
+        ? listColumnCells(index)
         : [],
     );
+  const decimalSeparator =
+    getUnanimousValue(listCells(NUMBER_TARGETS).map(detectDecimalSeparator)) ??
+    getUnanimousValue(listEuroCells().map(detectAmountDecimalSeparator));
   return {
-    decimalSeparator: getUnanimousValue(
-      listCells(NUMBER_TARGETS).map(detectDecimalSeparator),
-    ),
+    // A workbook's number cells always have a decimal point, whatever its text cells use.
+    decimalSeparator:
+      isWorkbook && decimalSeparator === '.' ? undefined : decimalSeparator,
     dateOrder: getUnanimousValue(listCells(DATE_TARGETS).map(detectDateOrder)),
   };
 }

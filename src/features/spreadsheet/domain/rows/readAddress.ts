@@ -58,7 +58,9 @@ function completeAddress(reader: RowReader, address: Address): Address {
     zip: address.zip || parts.zip,
     city: address.city || parts.city,
   };
-  if (
+  if (parts.zip && parts.zip !== completedAddress.zip) {
+    reader.rejectCell(reader.findColumn('address'), 'conflictingAddress');
+  } else if (
     ADDRESS_PARTS.some(part => !completedAddress[part].includes(parts[part]))
   ) {
     reader.keepCellInNotes(reader.findColumn('address'));

@@ -26,7 +26,7 @@ const TYPE_BY_FIELD: Partial<Record<SpreadsheetField, ContactType>> = {
 };
 /** A column "Makler" often only says whether there is one, and "Kontakt" when or how it was made. */
 const NON_NAME_PATTERN =
-  /^(ja|nein|yes|no|x|true|false|wahr|falsch|ohne( makler)?|keiner?|provisionsfrei|telefon(isch)?|(per )?(e-?)?mail|\d\d?\.\d\d?\.\d*|\d{4}-\d\d-\d\d)$/i;
+  /^(ja|nein|yes|no|x|true|false|wahr|falsch|ohne( makler)?|keiner?|provisionsfrei|telefon(isch)?|(per )?(e-?)?mail|(\d\d?[./]\d\d?[./]\d{0,4}|\d{4}-\d\d-\d\d)( \d\d?:[\d:]+)?|[\d.,]+ ?%.*)$/i;
 
 /** The columns that describe one contact. */
 export interface ContactGroup {

@@ -7,9 +7,15 @@ import {
   isPropertyArchived,
 } from '@giebel/core';
 import type { NewContact } from '../../../contacts';
-import { truncateText } from '../cells/cellText';
+import { resolveDittoCells, truncateText } from '../cells/cellText';
+import { mapInTimeSlices } from '../mapInTimeSlices';
 import type { Mapping } from '../mapping';
-import { listFilledCells, type Table, type TableRow } from '../table';
+import {
+  getTypicalCount,
+  listFilledCells,
+  type Table,
+  type TableRow,
+} from '../table';
 import { describeColumns } from './columns';
 import { readAddress } from './readAddress';
 import { groupContactColumns, readContacts } from './readContacts';
@@ -18,8 +24,9 @@ import { readStatus } from './readStatus';
 import { readTasks, type RowTask } from './readTasks';
 import { RowReader, type RowProblem } from './RowReader';
 
+/** "Gesamt" and "Total" can also start a title, so only a count may follow them. */
 const SUMMARY_PATTERN =
-  /^((gesamt|zwischen)?summen?|gesamt(ergebnis)?|insgesamt|ergebnis|durchschnitt|mittelwert|ø|(grand |sub)?total|sum|average)[\s:]*$/i;
+  /^((gesamt|zwischen)?summen?|durchschnitt|mittelwert|ø|subtotal|average)([\s:]|$)|^(gesamt|insgesamt|(grand )?total|sum)[\s:(]*(\d|$)|^(gesamt|\S+ )?ergebnis:?$/i;
 /** In a table with this many columns, a row with one cell may be a subheading or a footnote. */
 const MIN_COLUMN_COUNT_FOR_SUBHEADING = 3;
 
@@ -39,6 +46,8 @@ export interface ImportRow {
   records?: RowRecords;
   problems: RowProblem[];
 }
+
+export type ReadableRow = Required<ImportRow>;
 
 function skipRow(row: TableRow, problem: RowProblem): ImportRow {
   return {
@@ -70,26 +79,29 @@ function readTitle(reader: RowReader): string | undefined {
   return title;
 }
 
-/** Most rows have this many cells. A longer row has an unquoted delimiter, which shifts its values. */
-function getExpectedCellCount({ headers, rows }: Table): number {
-  const cellCounts = rows
-    .map(row => row.cells.length)
-    .sort((left, right) => left - right);
-  return Math.max(
-    headers.length,
-    cellCounts[Math.floor((rows.length - 1) / 2)] ?? 0,
+/** Two stray quotation marks make one cell of everything between them, delimiters included. */
+function containsWholeRow(cell: string, columnCount: number): boolean {
+  return (
+    cell.includes('\n') &&
+    cell.split(/[;\t]/).length >= Math.max(columnCount, 2)
   );
 }
 
-export function readRows(
+export async function readRows(
   table: Table,
   mapping: Mapping,
   now: Date,
-): ImportRow[] {
+  signal?: AbortSignal,
+): Promise<ImportRow[]> {
   const columns = describeColumns(table, mapping.targets);
   const contactGroups = groupContactColumns(columns);
-  const expectedCellCount = getExpectedCellCount(table);
+  // A longer row has an unquoted delimiter, which shifts its values.
+  const expectedCellCount = Math.max(
+    table.headers.length,
+    getTypicalCount(table.rows.map(row => row.cells.length)),
+  );
   const timestamp = now.toISOString();
+  let previousCells: string[] = [];
 
   function readRecords(reader: RowReader): RowRecords {
     const title = readTitle(reader);
@@ -121,7 +133,11 @@ export function readRows(
   }
 
   function readRow(row: TableRow): ImportRow {
-    const { rowNumber, cells } = row;
+    const { rowNumber } = row;
+    const cells = table.isExport
+      ? row.cells
+      : resolveDittoCells(row.cells, previousCells);
+    previousCells = cells;
     const filledCells = listFilledCells(row);
     if (
       cells.length > expectedCellCount ||
@@ -132,7 +148,7 @@ export function readRows(
     if (!table.isExport && SUMMARY_PATTERN.test(filledCells[0] ?? '')) {
       return skipRow(row, { code: 'summaryRow' });
     }
-    const reader = new RowReader(table, columns, row);
+    const reader = new RowReader(table, columns, { rowNumber, cells });
     const records = readRecords(reader);
     if (records.property.title === '') {
       return skipRow(row, { code: 'missingTitle' });
@@ -142,6 +158,11 @@ export function readRows(
       columns.length >= MIN_COLUMN_COUNT_FOR_SUBHEADING
     ) {
       reader.problems.push({ code: 'titleOnly' });
+    }
+    if (
+      filledCells.some(cell => containsWholeRow(cell, table.headers.length))
+    ) {
+      reader.problems.push({ code: 'joinedRows' });
     }
     return {
       rowNumber,
@@ -153,6 +174,7 @@ export function readRows(
 
   return [
     ...table.rowsAboveHeader.map(row => skipRow(row, { code: 'aboveHeader' })),
-    ...table.rows.map(readRow),
+    ...(await mapInTimeSlices(table.rows, readRow, signal)),
+    ...table.otherTableRows.map(row => skipRow(row, { code: 'otherTable' })),
   ];
 }

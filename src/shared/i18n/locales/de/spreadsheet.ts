@@ -45,17 +45,17 @@ export const spreadsheet: typeof source = {
   },
   fileErrors: {
     payload_too_large:
-      'Sie ist größer als {{megabytes}} MB. Entfernen Sie Bilder oder speichern Sie die Liste als CSV.',
+      'Die Datei ist größer als {{megabytes}} MB. Entfernen Sie Bilder oder speichern Sie die Liste als CSV.',
     too_many_rows:
       'Ein Blatt hat mehr als {{rowCount}} Zeilen. Teilen Sie es auf mehrere Dateien auf.',
     workbook_too_large:
-      'Sie enthält zu viele Daten. Kopieren Sie Ihre Liste in eine neue Arbeitsmappe.',
+      'Die Datei enthält zu viele Daten. Kopieren Sie Ihre Liste in eine neue Arbeitsmappe.',
     unsupported_workbook:
-      'Sie hat ein Kennwort oder ein anderes Format, etwa XLS, ODS oder Numbers. Speichern Sie sie als XLSX ohne Kennwort.',
+      'Die Datei hat ein Kennwort oder ein anderes Format, etwa XLS, ODS oder Numbers. Speichern Sie sie als XLSX ohne Kennwort.',
     unreadable_file:
-      'Sie ist beschädigt oder keine Tabelle. Speichern Sie sie erneut als XLSX oder CSV.',
-    malformed_csv:
-      'Ein Anführungszeichen darin ist nicht geschlossen. Öffnen Sie sie in Excel und speichern Sie sie als XLSX.',
+      'Die Datei ist beschädigt oder keine Tabelle. Speichern Sie sie erneut als XLSX oder CSV.',
+    unsupported_encoding:
+      'Als „CSV (Macintosh)“ oder „CSV (MS-DOS)“ gehen Umlaute verloren. Speichern Sie die Datei als XLSX oder „CSV UTF-8“.',
     no_rows: 'Unter den Überschriften stehen keine Zeilen.',
   },
   file: {
@@ -72,7 +72,8 @@ export const spreadsheet: typeof source = {
     message:
       'Wählen Sie, was in jeder Spalte steht. Spalten unter „Notizen“ behalten ihre Überschrift.',
     unrecognizedTitle: 'Keine Überschriften erkannt',
-    unrecognizedMessage: 'Ordnen Sie mindestens Titel oder Adresse zu.',
+    unrecognizedMessage:
+      'Prüfen Sie die Spalten. Jede Zeile muss ein Objekt mit Titel oder Adresse sein.',
     hasHeader: 'Erste Zeile enthält Überschriften',
     unnamed: 'Spalte {{letters}}',
     statuses: 'Ihre Statuswerte',
@@ -90,6 +91,8 @@ export const spreadsheet: typeof source = {
       duplicates: 'Keine Zeile ist schon in Giebel.',
       problems: 'Alle Zeilen waren lesbar.',
     },
+    planning: 'Giebel sucht nach Dubletten und Problemen',
+    importPending: 'Objekte importieren',
     import_zero: 'Nichts zu importieren',
     import_one: '{{count, number}} Objekt importieren',
     import_other: '{{count, number}} Objekte importieren',
@@ -99,9 +102,9 @@ export const spreadsheet: typeof source = {
     message_zero:
       'Es ist kein Platz mehr frei. Neu in dieser Datei: {{totalCount, number}}.',
     message_one:
-      'Von den {{totalCount, number}} neuen passt noch {{count, number}}.',
+      'Von den {{totalCount, number}} neuen Objekten hat noch {{count, number}} Platz.',
     message_other:
-      'Von den {{totalCount, number}} neuen passen noch {{count, number}}.',
+      'Von den {{totalCount, number}} neuen Objekten haben noch {{count, number}} Platz.',
     upgrade: 'Alle mit Premium importieren',
     importPart_one: 'Nur das erste importieren',
     importPart_other: 'Nur die ersten {{count, number}} importieren',
@@ -135,6 +138,7 @@ export const spreadsheet: typeof source = {
     ambiguousDate: 'Tag oder Monat zuerst? Schreiben Sie es wie 31.01.2027.',
     missingYear: 'Das Jahr fehlt.',
     invalidZip: 'Eine deutsche PLZ hat 5 Ziffern.',
+    conflictingAddress: 'Die PLZ in einer anderen Spalte weicht ab.',
     invalidUrl: 'Kein Weblink.',
     invalidEmail: 'Keine E-Mail-Adresse.',
     invalidPhone: 'Keine vollständige Telefonnummer.',
@@ -142,7 +146,11 @@ export const spreadsheet: typeof source = {
     unknownValue: 'Nicht erkannt.',
     tooLong: 'Zu lang für dieses Feld.',
     missingTitle: 'Titel, Adresse und Link fehlen.',
-    aboveHeader: 'Sie steht über der Zeile mit den Überschriften.',
+    aboveHeader: 'Die Zeile steht über dem Anfang der Liste.',
+    otherTable:
+      'Gehört zu einer Tabelle mit anderen Spalten. Verschieben Sie diese auf ein eigenes Blatt.',
+    joinedRows:
+      'Eine Zelle enthält offenbar weitere Zeilen. Prüfen Sie die Anführungszeichen.',
     summaryRow: 'Das ist eine Summenzeile, kein Objekt.',
     extraCells:
       'Mehr Zellen als Überschriften. Die Werte könnten verrutscht sein.',

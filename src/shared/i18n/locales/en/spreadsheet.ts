@@ -51,8 +51,8 @@ export const spreadsheet = {
       'It has a password or another format, such as XLS, ODS or Numbers. Save it as XLSX without a password.',
     unreadable_file:
       'It is damaged or not a spreadsheet. Save it again as XLSX or CSV.',
-    malformed_csv:
-      'A quotation mark in it is not closed. Open it in Excel and save it as XLSX.',
+    unsupported_encoding:
+      'It was saved as “CSV (Macintosh)” or “CSV (MS-DOS)”, which garbles umlauts. Save it as XLSX or “CSV UTF-8”.',
     no_rows: 'It has no rows below the header.',
   },
   file: {
@@ -69,7 +69,8 @@ export const spreadsheet = {
     message:
       'Choose what each column holds. Columns under Notes keep their header.',
     unrecognizedTitle: 'No headers recognized',
-    unrecognizedMessage: 'Assign at least the title or the address.',
+    unrecognizedMessage:
+      'Check the columns below. Each row must be one property, with a title or an address.',
     hasHeader: 'The first row holds headers',
     unnamed: 'Column {{letters}}',
     statuses: 'Your statuses',
@@ -87,6 +88,8 @@ export const spreadsheet = {
       duplicates: 'No row is in Giebel already.',
       problems: 'Every row could be read.',
     },
+    planning: 'Checking for duplicates and problems',
+    importPending: 'Import properties',
     import_zero: 'Nothing to import',
     import_one: 'Import {{count, number}} property',
     import_other: 'Import {{count, number}} properties',
@@ -131,6 +134,7 @@ export const spreadsheet = {
     ambiguousDate: 'Day or month first? Write it like 31.01.2027.',
     missingYear: 'The year is missing.',
     invalidZip: 'A German ZIP has 5 digits.',
+    conflictingAddress: 'The ZIP in another column is different.',
     invalidUrl: 'Not a web link.',
     invalidEmail: 'Not an e-mail address.',
     invalidPhone: 'Not a complete phone number.',
@@ -138,7 +142,11 @@ export const spreadsheet = {
     unknownValue: 'Not recognized.',
     tooLong: 'Too long for this field.',
     missingTitle: 'It has no title, address or link.',
-    aboveHeader: 'It stands above the row with the headers.',
+    aboveHeader: 'It stands above the start of the list.',
+    otherTable:
+      'It belongs to a table with other columns. Move that table to its own sheet.',
+    joinedRows:
+      'A cell seems to contain further rows. Look for a stray quotation mark.',
     summaryRow: 'This is a total, not a property.',
     extraCells:
       'It has more cells than the header, so its values may have shifted.',

@@ -5,6 +5,7 @@ import {
   type ListingDraft,
   type OfferType,
 } from './listing';
+import { omitExampleCalculation, omitUnitDescriptions } from './listingLines';
 import {
   AREA_SOURCE,
   parseArea,
@@ -37,7 +38,7 @@ const PRICE_SENTENCE_PATTERN = new RegExp(
   'i',
 );
 const AREA_SENTENCE_PATTERN = new RegExp(
-  `(?:wohnung|apartment|\\d zimmer|/m²) (?:(?:mit|hat|auf|bei) )?(?:ca\\. )?${AREA_SOURCE}|${AREA_SOURCE}[ -](?:große[ns]? )?\\S{0,20}(?:wohnung|apartment)`,
+  `(?:wohnung|apartment|\\d zimmer,?|/m²) (?:(?:mit|hat|auf|bei) )?(?:ca\\. )?${AREA_SOURCE}|${AREA_SOURCE}[ -](?:große[ns]? )?\\S{0,20}(?:wohnung|apartment)`,
   'i',
 );
 const MONTHLY_PRICE_PATTERN = new RegExp(
@@ -108,6 +109,11 @@ function findPrice(lines: string[]): ListingDraft {
       offerType: isMonthly ? 'rent' : findOfferType(lines[0] ?? ''),
     };
   }
+  // An auction has no asking price.
+  const appraisal = selectValue(values, PRICE_LABELS.appraisal, parsePrice);
+  if (appraisal) {
+    return { price: appraisal, offerType: 'sale' };
+  }
   // A property that is for sale may state its rental income, which is not its price.
   if (offerType === 'sale') {
     return { price: null, offerType };
@@ -117,7 +123,9 @@ function findPrice(lines: string[]): ListingDraft {
 
 function findLivingArea(lines: string[]): number | null {
   const values = findLabelledValues(lines, AREA_TOKEN_PATTERN);
-  const livingArea = selectValue(values, AREA_LABELS.living, parseArea);
+  const livingArea =
+    selectValue(values, AREA_LABELS.total, parseArea) ??
+    selectValue(values, AREA_LABELS.living, parseArea);
   if (
     livingArea ||
     PLOT_PATTERN.test(lines.join('\n').slice(0, KEY_FACTS_LENGTH))
@@ -135,11 +143,12 @@ function findLivingArea(lines: string[]): number | null {
 
 /** Reads price, offer type, living area and rooms from lines, which start at the listing's title. */
 export function findFigures(lines: string[]): ListingDraft {
+  const sizeLines = omitUnitDescriptions(lines);
   return {
-    ...findPrice(lines),
-    areaSqm: findLivingArea(lines),
+    ...findPrice(omitExampleCalculation(lines)),
+    areaSqm: findLivingArea(sizeLines),
     rooms: selectValue(
-      findLabelledValues(lines, ROOM_TOKEN_PATTERN),
+      findLabelledValues(sizeLines, ROOM_TOKEN_PATTERN),
       ROOM_LABELS.total,
       parseRoomCount,
     ),

@@ -1,7 +1,10 @@
-export { findAddress, parseAddressLine } from './address';
+export { findAddress } from './address';
+export { parseAddressLine } from './addressLine';
+export { findCountryCode } from './countries';
 export { findFigures, findOfferType } from './figures';
 export * from './listing';
+export { selectListingLines } from './listingLines';
 export * from './listingUrl';
 export * from './parseListingText';
 export { parseArea, parsePrice, parseRoomCount } from './quantities';
-export { selectListingLines, splitTextLines } from './textLines';
+export { splitTextLines } from './textLines';

@@ -29,17 +29,17 @@ const PAIR_SCORES = {
 const CONNECTOR_SOURCE = 'beträgt|betraegt|liegt|bei|von|mit|ist|is|of';
 const CONNECTOR_PATTERN = new RegExp(CONNECTOR_SOURCE, 'i');
 const GAP_AFTER_LABEL_PATTERN = new RegExp(
-  `^(?: ?\\.{2,})?(?:[\\n:=–-]|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){0,16}$`,
+  `^(?: ?\\.{2,}| (?:wohnung|haus|objekt)(?=:))?(?:[\\n:=–-]|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){0,16}$`,
   'i',
 );
 const GAP_AFTER_VALUE_PATTERN =
   /^(?:[\s*-]|vh?b|gro(?:ß|ss)e[mnrs]?|of){0,6}$/i;
 const UNITLESS_VALUE_PATTERN = new RegExp(
-  `^(?:[:=]\\n?|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){1,8}(${AMOUNT_SOURCE})(?! [–-] \\d)${CELL_END_SOURCE}`,
+  `^(?:[:=]\\n?|(?:€|m²)\\)\\n|${QUALIFIER_SOURCE}|${CONNECTOR_SOURCE}){1,8}(${AMOUNT_SOURCE})(?! [–-] \\d)${CELL_END_SOURCE}`,
   'i',
 );
 const RANGE_PREFIX_PATTERN =
-  /(?:\b(?:ab|bis|bis zu|from|statt|je|jeweils)|\d(?: ?[–-]|-? (?:und|oder)|- ?[,/]| ?[x×])) ?(?:ca\. )?$/i;
+  /(?:\b(?:ab|bis|bis zu|from|statt|je|jeweils|min(?:d?\.|destens)|max(?:\.|imal)|durchschnittlich|weitere)|\d(?: ?[–-]|-? (?:und|oder)|- ?[,/]| ?[x×])) ?(?:ca\. )?$/i;
 /** A word that is not among the labels, but introduces the value with a colon. */
 const UNKNOWN_LABEL_PATTERN = /\S+ ?:\s$/;
 const RANGE_GAP_PATTERN = /^\s?(?:[–-]|bis|auf|to)\s?$/i;

@@ -1,7 +1,9 @@
-import { findAddress, parseAddressLine } from './address';
+import { findAddress } from './address';
+import { parseAddressLine } from './addressLine';
 import { findFigures } from './figures';
 import { createListing, type Listing } from './listing';
-import { selectListingLines, splitTextLines } from './textLines';
+import { selectListingLines } from './listingLines';
+import { splitTextLines } from './textLines';
 
 export const MAX_LISTING_TEXT_LENGTH = 20_000;
 const MAX_HEADLINE_LENGTH = 160;

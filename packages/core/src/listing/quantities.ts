@@ -13,7 +13,7 @@ const EURO = `(?:€|euro?${WORD_END})`;
 const SQUARE_METRE = `(?:m ?²|m\\^?2|(?:qm|sq\\.? ?m|quadratmetern?)${WORD_END})`;
 
 export const AMOUNT_SOURCE = `(?:${SPACED_NUMBER}|${NUMBER})(?:[.,][-–—]{1,2})?(?: ?(?:${MILLION}|${THOUSAND})(?=eur|${WORD_END}))?`;
-export const PRICE_SOURCE = `${AMOUNT_SOURCE} ?${EURO}|${EURO} ?${AMOUNT_SOURCE}${WORD_END}`;
+export const PRICE_SOURCE = `${AMOUNT_SOURCE} ?(?:${EURO}|vh?b${WORD_END})|${EURO} ?${AMOUNT_SOURCE}${WORD_END}`;
 export const AREA_SOURCE = `(?:${NUMBER_START}\\d \\d{3}(?:,\\d\\d?)?|${NUMBER})[ -]?${SQUARE_METRE}`;
 export const ROOM_COUNT_SOURCE = `(?<!${LETTER_SOURCE})${NUMBER_START}\\d{1,2}(?:[.,]\\d0?| ?½| 1/2)?(?![.,:/]?\\d|:|\\. ?(?:og|stock|etage)| ?(?:%|${EURO}|${SQUARE_METRE}))`;
 /** Follows an amount that is a rate and not the total. */
@@ -39,7 +39,8 @@ export function parsePrice(text: string): number | null {
   if (!million && !thousand) {
     return parseDigits(digits, 'amount');
   }
-  const value = parseDigits(digits, 'measure');
+  // "2.150 T€" groups thousands, whereas "2,150 Mio." is ambiguous.
+  const value = parseDigits(digits, million ? 'measure' : 'amount');
   return value && Math.round(value * (million ? 1_000_000 : 1000));
 }
 

@@ -18,7 +18,7 @@ const COMPOUND_LABEL_GAP_PATTERN = /^[ (-]{1,2}$/;
 
 /** Words and signs beside a label or value that do not change its meaning. */
 export const QUALIFIER_SOURCE =
-  '[ *~()]|ca\\.?|circa|approx\\.?|rund|rd\\.|etwa|nur|jetzt|(?:ins)?gesamt|vh?b|zzgl\\. (?:nk|nebenkosten)|(?:in )?(?:€|eur|m²|qm)';
+  '[ *~()]|ca\\.?|circa|approx\\.?|rund|rd\\.|etwa|nur|jetzt|(?:ins)?gesamt|vh?b|(?:lt\\.|nach|gem\\.) woflv|zzgl\\. (?:nk|nebenkosten)|(?:in )?(?:€|eur|m[²2]|qm)';
 export const CELL_END_SOURCE = `(?:${QUALIFIER_SOURCE}){0,8}(?:\\.?\\n|[,;] | [–/-] )`;
 const CELL_END_PATTERN = new RegExp(`^${CELL_END_SOURCE}`, 'i');
 const CELL_START_PATTERN = new RegExp(

@@ -1,5 +1,7 @@
 import type { Page } from './page';
 
+const RANGE_PATTERN = /\b(?:ab|bis)\b|\d\s*[–-]\s*\d/i;
+
 /** Returns undefined for malformed JSON, so that the page's other sources still count. */
 export function parseEmbeddedJson(text = ''): unknown {
   try {
@@ -24,6 +26,12 @@ export function getString(json: unknown, path: string): string | undefined {
   return typeof value === 'string' || typeof value === 'number'
     ? String(value)
     : undefined;
+}
+
+/** Returns an empty string for a missing value, and for a range such as "ab 199.000 €". */
+export function getExactValue(json: unknown, path: string): string {
+  const value = getString(json, path) ?? '';
+  return RANGE_PATTERN.test(value) ? '' : value;
 }
 
 /** Returns a single value as a list of one. */

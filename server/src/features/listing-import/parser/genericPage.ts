@@ -7,25 +7,15 @@ import {
 } from '@giebel/core';
 import { readJsonLd } from './jsonLd';
 import { getMetaContent, type Page } from './page';
+import {
+  hasPriceLine,
+  isOtherKindOfPage,
+  LEADING_LINE_COUNT,
+} from './pageKind';
 import { getElementText, getListingLines, getText } from './visibleText';
 
-const UNAVAILABLE_PATTERN =
-  /kein roboter|not a robot|captcha|just a moment|access denied|zugriff verweigert|sicherheits(?:abfrage|überprüfung)|nicht (?:mehr )?(?:gefunden|verfügbar|aktiv|online)|wurde (?:gelöscht|deaktiviert|entfernt)|not found|no longer available/i;
-const RESULT_LIST_HEADING_PATTERN =
-  /suchergebnis|^\d+ ?[–-] ?\d+ (?:von|of) \d|search results|\d (?:ergebnisse|treffer|angebote|anzeigen|results)\b|^[\d.]+ \S*(?:wohnungen|häuser|immobilien|properties) (?:zu[mr]? |kaufen|mieten|for |gefunden)|^(?:unsere|aktuelle|alle) (?:immobilien|angebote|objekte)/i;
-const PRICE_LINE_PATTERN =
-  /^(?:kaufpreis:? )?(?:€ ?[\d.,]{6,}|[\d.,]{6,} ?(?:€|eur))(?: vb)?$/i;
-const ROOMS_LINE_PATTERN = /^(?:[\d,.]+ )?(?:zimmer|zi\.)(?::? [\d,.]+)?$/i;
-const MIN_RESULT_COUNT = 5;
-
-function hasRepeatedFigures(lines: string[]): boolean {
-  return (
-    new Set(lines.filter(line => PRICE_LINE_PATTERN.test(line))).size >=
-      MIN_RESULT_COUNT &&
-    lines.filter(line => ROOMS_LINE_PATTERN.test(line)).length >=
-      MIN_RESULT_COUNT
-  );
-}
+const SITE_NAME_SUFFIX_PATTERN =
+  / (?:\|.*|[–-] [^–-]{0,40}(?:immobilien|makler|gmbh)[^–-]{0,40})$/i;
 
 /** Some pages also use h1 for the site's name or for sections. The document title tells them apart. */
 function findHeading({ $ }: Page, documentTitle: string) {
@@ -40,53 +30,70 @@ function findHeading({ $ }: Page, documentTitle: string) {
   );
 }
 
+/** Below an h1 that names the site or a section, the title is the line that starts documentTitle. */
+function findTitleLine(lines: string[], documentTitle: string) {
+  const [heading = ''] = lines;
+  return lines
+    .slice(0, LEADING_LINE_COUNT)
+    .find(
+      line => line.length > heading.length && documentTitle.startsWith(line),
+    );
+}
+
+/** Sites fill JSON-LD with the plot's area or the bedrooms, so a size that the text contradicts is unknown. */
+function omitConflictingSizes(
+  draft: ListingDraft,
+  visible: ListingDraft,
+): ListingDraft {
+  const getSize = (name: 'areaSqm' | 'rooms') =>
+    visible[name] && Math.abs(visible[name] - (draft[name] ?? 0)) >= 1
+      ? null
+      : draft[name];
+  return { ...draft, areaSqm: getSize('areaSqm'), rooms: getSize('rooms') };
+}
+
 function readLines({ country }: Page, lines: string[]): ListingDraft {
   return { ...findFigures(lines), ...findAddress(lines, country) };
 }
 
-/** True for a captcha, an error page or a removal notice. */
-export function isListingUnavailable(page: Page): boolean {
-  return UNAVAILABLE_PATTERN.test(
-    `${getText(page, 'title')}\n${getText(page, 'h1')}`,
-  );
+/** Reads OpenGraph's title and description, and the document title if page has no h1. */
+function readMetadata(page: Page): ListingDraft {
+  const openGraphTitle = getMetaContent(page, 'og:title');
+  const summary = [openGraphTitle, getMetaContent(page, 'og:description')];
+  const title =
+    openGraphTitle ?? (page.$('h1').length === 0 ? getText(page, 'title') : '');
+  return {
+    ...readLines(page, splitTextLines(summary.join('\n'))),
+    title: title.replace(SITE_NAME_SUFFIX_PATTERN, ''),
+  };
 }
 
 /** Reads JSON-LD, labelled text and OpenGraph. Returns an empty draft if page is not one listing. */
 export function parseGenericPage(page: Page): ListingDraft {
-  const openGraphTitle = getMetaContent(page, 'og:title');
   const documentTitle = getText(page, 'title');
-  const heading = findHeading(page, openGraphTitle ?? documentTitle);
+  const heading = findHeading(
+    page,
+    getMetaContent(page, 'og:title') ?? documentTitle,
+  );
   const lines = getListingLines(page, heading?.element);
-  const jsonLd = readJsonLd(page);
-  if (
-    isListingUnavailable(page) ||
-    RESULT_LIST_HEADING_PATTERN.test(heading?.text ?? documentTitle) ||
-    jsonLd.isResultList ||
-    (!jsonLd.draft.title && hasRepeatedFigures(lines))
-  ) {
+  const title =
+    heading && (findTitleLine(lines, documentTitle) ?? heading.text);
+  const jsonLd = readJsonLd(page, [title, documentTitle].join('\n'));
+  if (isOtherKindOfPage(page, title ?? documentTitle, lines, jsonLd)) {
     return {};
   }
 
   const visible = readLines(page, lines);
-  const summary = [openGraphTitle, getMetaContent(page, 'og:description')].join(
-    '\n',
-  );
   const draft = mergeListingDrafts(
     // For a rental, JSON-LD often has the total rent, whereas the text labels the cold rent.
-    {
-      title: heading?.text,
-      price: visible.offerType === 'rent' ? visible.price : null,
-    },
+    { title, price: visible.offerType === 'rent' ? visible.price : null },
     jsonLd.draft,
     visible,
-    readLines(page, splitTextLines(summary)),
-    {
-      title:
-        openGraphTitle ?? (page.$('h1').length === 0 ? documentTitle : null),
-    },
+    readMetadata(page),
   );
+  const hasFigure = draft.price || draft.areaSqm || draft.rooms;
   // An imprint has a title and an address too.
-  return draft.price || draft.areaSqm || draft.rooms || jsonLd.draft.title
-    ? draft
+  return hasFigure || jsonLd.draft.title || hasPriceLine(lines)
+    ? omitConflictingSizes(draft, visible)
     : {};
 }

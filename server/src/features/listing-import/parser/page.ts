@@ -1,7 +1,6 @@
-import { getUrlHost } from '@giebel/core';
+import { findCountryCode, getUrlHost } from '@giebel/core';
 import { load, loadBuffer, type CheerioAPI } from 'cheerio';
 import type { PageSource } from '../ports';
-import { findCountryCode } from './countries';
 
 export interface Page {
   $: CheerioAPI;

@@ -68,7 +68,7 @@ function renderText(node: DomNode): string {
   if (!('attribs' in node) || isSkipped(node)) {
     return '';
   }
-  const text = renderChildren(node);
+  const text = node.name === 'tr' ? renderCells(node) : renderChildren(node);
   if (isTeaser(node, text)) {
     return '';
   }
@@ -77,6 +77,14 @@ function renderText(node: DomNode): string {
 
 function renderChildren({ children }: { children: DomNode[] }): string {
   return children.map(renderText).join('');
+}
+
+/** The separator lets splitTextLines pair the cells with a header row. */
+function renderCells({ children }: DomElement): string {
+  return children
+    .filter(child => 'attribs' in child)
+    .map(cell => renderText(cell).trim())
+    .join('|');
 }
 
 /** Returns the visible text of element on one line. */

@@ -2,22 +2,7 @@ import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { parseListingPage } from '../parser/parseListingPage';
 import { EXPECTED_LISTING, FIXTURE_PAGES, renderJsonLd } from './fixturePages';
-
-function parseHtml(content: string) {
-  return parseListingPage({ url: 'https://example.org/objekt/7', content });
-}
-
-function parseEditedFixture(
-  site: keyof typeof FIXTURE_PAGES,
-  search: string | RegExp,
-  replacement: string,
-) {
-  const { url, content } = FIXTURE_PAGES[site];
-  return parseListingPage({
-    url,
-    content: content.replace(search, replacement),
-  });
-}
+import { parseEditedFixture, parseHtml } from './parseFixture';
 
 /** Applies convertText to the markup outside scripts. */
 function convertMarkup(
@@ -158,87 +143,6 @@ describe('portals', () => {
   });
 });
 
-describe('generic parser', () => {
-  const suggestion =
-    '<p>Kaufpreis: 99.000 €</p><p>2 Zimmer</p><p>41 m² Wohnfläche</p><p>06114 Halle</p>';
-
-  test.each([
-    ['under a heading', `<h2>Ähnliche Angebote</h2>${suggestion}`],
-    ['in a link', `<a href="/objekt/8">${suggestion}</a>`],
-    [
-      'in a named section',
-      `<section class="related-objects">${suggestion}</section>`,
-    ],
-    [
-      'in a card with a linked heading',
-      `<article><h3><a href="/objekt/8">Studio</a></h3>${suggestion}</article>`,
-    ],
-  ])('takes no field from a suggestion %s', (_variant, html) => {
-    expect(
-      parseHtml(`<h1>Altbau am Kanal</h1><p>189.000 €</p>${html}`),
-    ).toMatchObject({
-      price: 189_000,
-      rooms: null,
-      areaSqm: null,
-      zip: null,
-    });
-  });
-
-  test('does not take a price per square metre for the price', () => {
-    expect(
-      parseHtml(
-        '<h1>Altbau am Kanal</h1><p>3.400 €<span>/m²</span></p><p>70 m²</p>',
-      ),
-    ).toMatchObject({
-      price: null,
-      areaSqm: 70,
-    });
-  });
-
-  test('reads OpenGraph when the body is empty', () => {
-    expect(
-      parseHtml(
-        '<meta property="og:title" content="Altbau am Kanal"><meta property="og:description" content="3 Zimmer, 70 m² Wohnfläche, Kaufpreis 189.000 €">',
-      ),
-    ).toMatchObject({
-      title: 'Altbau am Kanal',
-      price: 189_000,
-      rooms: 3,
-      areaSqm: 70,
-    });
-  });
-
-  test('leaves a price in another currency empty', () => {
-    expect(parseEditedFixture('immobilienDe', 'EUR', 'USD')).toMatchObject({
-      price: null,
-    });
-  });
-
-  test('leaves an area in square feet empty', () => {
-    expect(parseEditedFixture('immobilienDe', 'MTK', 'FTK')).toMatchObject({
-      areaSqm: null,
-    });
-  });
-
-  test('shortens a title to 120 characters', () => {
-    expect(
-      parseHtml(`<h1>${'Altbau '.repeat(30)}</h1><p>189.000 €</p>`)?.title,
-    ).toHaveLength(120);
-  });
-
-  test.each([
-    ['/fotos/7.jpg', 'https://example.org/fotos/7.jpg'],
-    ['http://example.org/fotos/7.jpg', null],
-    ['/logo.png', null],
-  ])('reads the photo %s as %s', (reference, imageUrl) => {
-    expect(
-      parseHtml(
-        `<meta property="og:image" content="${reference}"><p>3 Zimmer</p>`,
-      ),
-    ).toMatchObject({ imageUrl });
-  });
-});
-
 describe('a page that is not a listing yields null', () => {
   test.each([
     [
@@ -257,6 +161,32 @@ describe('a page that is not a listing yields null', () => {
     [
       'a list of cards',
       `<h1>Wohnen in Leipzig</h1>${[1, 2, 3, 4, 5].map(count => `<p>${count}00.000 €</p><p>${count} Zimmer</p>`).join('')}`,
+    ],
+    [
+      'a sold property above another offer',
+      '<h1>Immobiliendetails</h1><p>Das Objekt wurde bereits verkauft.</p><p>Kaufpreis: 99.000 €</p>',
+    ],
+    [
+      'a short list below a heading in the plural',
+      '<h1>Häuser zum Kauf</h1><p>349.000 €</p><p>4 Zimmer</p><p>219.000 €</p><p>2 Zimmer</p>',
+    ],
+    [
+      'several properties in JSON-LD',
+      renderJsonLd(
+        ['Loft', 'Studio'].map(name => ({
+          '@type': 'Apartment',
+          name,
+          numberOfRooms: 1,
+        })),
+      ),
+    ],
+    [
+      'a blog post with figures',
+      `${renderJsonLd({ '@type': 'BlogPosting' })}<p>Bei einem Kaufpreis von 300.000 € zahlen Sie mehr.</p>`,
+    ],
+    [
+      'a product in a shop',
+      '<h1>Gartenhaus Lasse</h1><p>12.499 €</p><button>In den Warenkorb</button>',
     ],
     ['an article', '<h1>Über uns</h1><p>Wir beraten Sie seit 1998.</p>'],
     ['an imprint', '<h1>Über uns</h1><p>Reiherweg 2, 04109 Leipzig</p>'],

@@ -1,12 +1,13 @@
 import {
+  findCountryCode,
   mergeListingDrafts,
   parseRoomCount,
   type ListingDraft,
 } from '@giebel/core';
-import { findCountryCode } from '../countries';
 import { getString, parseEmbeddedJson } from '../embeddedJson';
-import { isListingUnavailable, parseGenericPage } from '../genericPage';
+import { parseGenericPage } from '../genericPage';
 import { decodeHtmlText, findInScripts, type Page } from '../page';
+import { isListingUnavailable } from '../pageKind';
 import { isRegionName } from '../regions';
 import { getText } from '../visibleText';
 

@@ -1,4 +1,5 @@
 import {
+  findCountryCode,
   findAddress,
   findFigures,
   parseArea,
@@ -6,8 +7,8 @@ import {
   parseRoomCount,
   type ListingDraft,
 } from '@giebel/core';
-import { findCountryCode } from '../countries';
 import {
+  getExactValue,
   getList,
   getString,
   getValue,
@@ -19,12 +20,6 @@ import { getLines, getText } from '../visibleText';
 /** Captures a string literal whose content is JSON. */
 const STATE_PATTERN =
   /__UFRN_LIFECYCLE_SERVERREQUEST__"\]\s*=\s*JSON\.parse\(\s*(".*")\s*,?\s*\)/;
-const RANGE_PATTERN = /\b(?:ab|bis)\b|\d\s*[–-]\s*\d/i;
-
-function getExactValue(json: unknown, path: string): string {
-  const value = getString(json, path) ?? '';
-  return RANGE_PATTERN.test(value) ? '' : value;
-}
 
 /** The h1 holds the key facts, and the description's heading the title. */
 function parseMarkup(page: Page): ListingDraft | null {

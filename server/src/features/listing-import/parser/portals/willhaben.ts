@@ -1,5 +1,9 @@
-import { parseArea, parsePrice, type ListingDraft } from '@giebel/core';
-import { findCountryCode } from '../countries';
+import {
+  findCountryCode,
+  parseArea,
+  parsePrice,
+  type ListingDraft,
+} from '@giebel/core';
 import {
   getList,
   getNextPageProps,

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../navigation';
 import { useConfirmation } from '../ui';
 
-/** Asks before the screen closes with unsaved input. Call the returned function after a successful save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+/**
+ * Asks before the screen closes with unsaved input, unless saveInput resolves to true. Call the
+ * returned function after a successful save.
+ */
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  saveInput?: () => Promise<boolean>,
+): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirmation();
@@ -14,6 +20,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const canLeave =
       isReleasedRef.current ||
+      (await saveInput?.()) ||
       (await requestConfirmation({
         title: t('common.discardPrompt.title'),
         message: t('common.discardPrompt.message'),

@@ -1,2 +1,3 @@
 export { DealFiguresPanel } from './components/DealFiguresPanel';
+export { useAutosavedInputs } from './hooks/useAutosavedInputs';
 export { dealFigureRoutes } from './routes';

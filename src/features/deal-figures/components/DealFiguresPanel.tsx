@@ -12,6 +12,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import type { InputName } from '../domain/inputDrafts';
+import type { AutosavedInputs } from '../hooks/useAutosavedInputs';
 import {
   useDealFiguresViewModel,
   type DealFiguresViewModel,
@@ -37,22 +38,43 @@ function FieldRow({
   );
 }
 
-interface DealFiguresPanelProps {
-  property: Property;
-  /** The panel stays mounted while it is hidden, which keeps its unsaved text. */
-  isVisible: boolean;
+function FederalStateCard({
+  federalState,
+  taxReferenceMonth,
+  openFederalStateSheet,
+}: DealFiguresViewModel) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<IconTile icon={Landmark} tone="info" />}
+          title={t('dealFigures.federalState')}
+          subtitle={t(
+            federalState
+              ? `dealFigures.federalStates.${federalState}`
+              : 'dealFigures.noFederalState',
+          )}
+          onPress={openFederalStateSheet}
+        />
+      </Card>
+      <Text variant="caption">
+        {t('dealFigures.footnote', { month: taxReferenceMonth })}
+      </Text>
+    </>
+  );
 }
 
-export function DealFiguresPanel({
-  property,
-  isVisible,
-}: DealFiguresPanelProps) {
+interface DealFiguresPanelProps {
+  property: Property;
+  /** The screen holds these, so that unsaved text outlasts a change of segment. */
+  inputs: AutosavedInputs;
+}
+
+export function DealFiguresPanel({ property, inputs }: DealFiguresPanelProps) {
   const { t } = useTranslation();
-  const viewModel = useDealFiguresViewModel(property);
-  const { federalState, saveError } = viewModel;
-  if (!isVisible) {
-    return null;
-  }
+  const viewModel = useDealFiguresViewModel(property, inputs);
+  const { saveError } = viewModel;
   return (
     <>
       <FigureTable {...viewModel} rows={viewModel.yieldRows} />
@@ -79,21 +101,7 @@ export function DealFiguresPanel({
         {...viewModel}
         names={['transferTaxPercent', 'notaryPercent', 'brokerPercent']}
       />
-      <Card>
-        <ListRow
-          leading={<IconTile icon={Landmark} tone="info" />}
-          title={t('dealFigures.federalState')}
-          subtitle={t(
-            federalState
-              ? `dealFigures.federalStates.${federalState}`
-              : 'dealFigures.noFederalState',
-          )}
-          onPress={viewModel.openFederalStateSheet}
-        />
-      </Card>
-      <Text variant="caption">
-        {t('dealFigures.footnote', { month: viewModel.taxReferenceMonth })}
-      </Text>
+      {viewModel.canChooseFederalState && <FederalStateCard {...viewModel} />}
     </>
   );
 }

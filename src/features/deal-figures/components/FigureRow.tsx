@@ -14,6 +14,8 @@ const EMPHASIZED_FIGURES: FigureName[] = [
   'totalCost',
 ];
 
+export const VALUE_GROUP_CLASS_NAME =
+  'ml-auto max-w-full flex-row flex-wrap items-center justify-end';
 export const VALUE_CELL_CLASS_NAME = 'min-w-[88px] items-end pl-2';
 
 interface FigureRowProps {
@@ -47,7 +49,7 @@ export function FigureRow({
             {label}
           </Text>
         </View>
-        <View className="ml-auto max-w-full flex-row flex-wrap items-center justify-end">
+        <View className={VALUE_GROUP_CLASS_NAME}>
           {missingInput && (
             <>
               <Icon icon={Plus} size={14} color="info" />

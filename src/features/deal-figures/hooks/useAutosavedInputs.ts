@@ -1,9 +1,8 @@
-import type { Property } from '@giebel/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useUserSession } from '../../../shared/context';
-import { translateIssue, useDiscardGuard } from '../../../shared/forms';
+import { translateIssue } from '../../../shared/forms';
 import { getErrorMessage, useFormatters } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { showToast } from '../../../shared/ui';
@@ -17,27 +16,29 @@ import {
 
 const AUTOSAVE_DELAY_MS = 1500;
 
-/** Calls onLeave when the screen is covered or closed, and when the app leaves the foreground. */
-function useLeaveListener(onLeave: () => void): void {
+/** Calls onHide when another screen covers this one, and when the app leaves the foreground. */
+function useHideListener(onHide: () => void): void {
   const navigation = useAppNavigation();
-  const handleLeave = useEffectEvent(onLeave);
+  const handleHide = useEffectEvent(onHide);
   useEffect(() => {
     const removeBlurListener = navigation.addListener('blur', () =>
-      handleLeave(),
+      handleHide(),
     );
     const subscription = AppState.addEventListener('change', () =>
-      handleLeave(),
+      handleHide(),
     );
     return () => {
       removeBlurListener();
       subscription.remove();
-      handleLeave();
     };
   }, [navigation]);
 }
 
-/** Holds typed text until it is saved: by saveDrafts, after a pause in typing, or on leaving. */
-export function useAutosavedInputs(property: Property) {
+/**
+ * Holds typed text until it is saved: after a pause in typing, when the screen is hidden, or by
+ * saveDrafts, which the screen calls before it closes.
+ */
+export function useAutosavedInputs(propertyId: string) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const session = useUserSession();
@@ -47,26 +48,30 @@ export function useAutosavedInputs(property: Property) {
     translateIssue(t, formatters, issue),
   );
 
-  async function saveDrafts(): Promise<void> {
-    const isDeleted = !session.store.getRecord('property', property.id);
-    if (isDeleted || Object.keys(values).length === 0) {
-      return;
+  /** Resolves to false if a draft stays unsaved, because it is invalid or the write failed. */
+  async function saveDrafts(): Promise<boolean> {
+    const property = session.store.getRecord('property', propertyId);
+    const isValid = Object.keys(errors).length === 0;
+    if (!property || Object.keys(values).length === 0) {
+      return isValid;
     }
     try {
       await updateProperty(session, property, values);
-      setSaveError(undefined);
-      // A draft stays if it is invalid, or if it was edited during the write.
-      setDrafts(latestDrafts =>
-        filterDrafts(
-          latestDrafts,
-          (name, text) => name in errors || text !== drafts[name],
-        ),
-      );
     } catch (error) {
       const message = getErrorMessage(t, error);
       setSaveError(message);
       showToast({ message, isError: true });
+      return false;
     }
+    setSaveError(undefined);
+    // A draft stays if it is invalid, or if it was edited during the write.
+    setDrafts(latestDrafts =>
+      filterDrafts(
+        latestDrafts,
+        (name, text) => name in errors || text !== drafts[name],
+      ),
+    );
+    return isValid;
   }
 
   const handleTypingPause = useEffectEvent(saveDrafts);
@@ -74,11 +79,11 @@ export function useAutosavedInputs(property: Property) {
     const timer = setTimeout(() => handleTypingPause(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [drafts]);
-  useLeaveListener(saveDrafts);
-  useDiscardGuard(saveError !== undefined || Object.keys(errors).length > 0);
+  useHideListener(saveDrafts);
 
   return {
     drafts,
+    hasDrafts: Object.keys(drafts).length > 0,
     values,
     errors,
     saveError,
@@ -87,3 +92,5 @@ export function useAutosavedInputs(property: Property) {
       setDrafts(latestDrafts => ({ ...latestDrafts, [name]: text })),
   };
 }
+
+export type AutosavedInputs = ReturnType<typeof useAutosavedInputs>;

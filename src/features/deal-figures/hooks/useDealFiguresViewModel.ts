@@ -18,15 +18,23 @@ import {
   type ByInputName,
   type InputName,
 } from '../domain/inputDrafts';
-import { useAutosavedInputs } from './useAutosavedInputs';
+import type { AutosavedInputs } from './useAutosavedInputs';
 
-export function useDealFiguresViewModel(property: Property) {
+export function useDealFiguresViewModel(
+  property: Property,
+  {
+    drafts,
+    values,
+    errors,
+    saveError,
+    saveDrafts,
+    changeDraft,
+  }: AutosavedInputs,
+) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const { drafts, values, errors, saveError, saveDrafts, changeDraft } =
-    useAutosavedInputs(property);
   const inputsRef = useRef<ByInputName<TextInput | null>>({});
   const { id: propertyId, federalState } = property;
   const defaultRates: ByInputName<number | null> = {
@@ -75,6 +83,7 @@ export function useDealFiguresViewModel(property: Property) {
   return {
     ...buildFigureRows(t, formatters, { ...property, ...values }),
     federalState,
+    canChooseFederalState: property.country === 'DE' || federalState !== null,
     taxReferenceMonth: moment(TRANSFER_TAX_REFERENCE_MONTH)
       .locale(language)
       .format('MMMM YYYY'),

@@ -128,6 +128,18 @@ describe('Figures segment', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('stays open and asks when the save on closing fails', async () => {
+    const { storage } = await openFigures();
+    await fillField(RENT_LABEL, '950');
+    jest
+      .spyOn(storage, 'setMany')
+      .mockRejectedValue(new Error('Storage is full'));
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps the input of a failed save for a retry', async () => {
     const { storage, readRecords } = await openFigures();
     await fillField(RENT_LABEL, '950');

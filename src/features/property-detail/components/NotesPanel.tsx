@@ -5,6 +5,7 @@ import type { PropertyDetailViewModel } from '../hooks/usePropertyDetailViewMode
 export function NotesPanel({
   property,
   noteDraft,
+  hasNoteDraft,
   changeNoteText,
   addNote,
 }: PropertyDetailViewModel) {
@@ -28,7 +29,7 @@ export function NotesPanel({
       <Button
         label={t('propertyDetail.notes.add')}
         isCompact
-        isDisabled={noteDraft.text.trim() === ''}
+        isDisabled={!hasNoteDraft}
         onPress={addNote}
       />
     </>

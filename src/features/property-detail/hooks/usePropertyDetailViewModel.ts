@@ -13,6 +13,7 @@ import {
   type RouteParams,
 } from '../../../shared/navigation';
 import { useAction } from '../../../shared/ui';
+import { useAutosavedInputs } from '../../deal-figures';
 import {
   addPropertyNote,
   NotesTooLongError,
@@ -36,7 +37,12 @@ export function usePropertyDetailViewModel({
   const [noteDraft, setNoteDraft] = useState<{ text: string; error?: string }>({
     text: '',
   });
-  useDiscardGuard(property !== undefined && noteDraft.text.trim() !== '');
+  const figureInputs = useAutosavedInputs(propertyId);
+  const hasNoteDraft = noteDraft.text.trim() !== '';
+  useDiscardGuard(
+    property !== undefined && (hasNoteDraft || figureInputs.hasDrafts),
+    async () => (await figureInputs.saveDrafts()) && !hasNoteDraft,
+  );
   useCloseWhenMissing(!property);
 
   return (
@@ -45,6 +51,8 @@ export function usePropertyDetailViewModel({
       openTasks: selectOpenTasks(tasks, [property]).map(({ task }) => task),
       segment,
       noteDraft,
+      hasNoteDraft,
+      figureInputs,
       setSegment,
       changeNoteText: (text: string) => setNoteDraft({ text }),
       addNote: () =>

@@ -79,10 +79,12 @@ export function PropertyDetailScreen({ route }: ScreenProps<'PropertyDetail'>) {
           />
         )}
         {segment === 'notes' && <NotesPanel {...viewModel} />}
-        <DealFiguresPanel
-          property={property}
-          isVisible={segment === 'figures'}
-        />
+        {segment === 'figures' && (
+          <DealFiguresPanel
+            property={property}
+            inputs={viewModel.figureInputs}
+          />
+        )}
       </ScreenContent>
     </Screen>
   );

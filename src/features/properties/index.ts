@@ -12,5 +12,6 @@ export {
   type NewProperty,
 } from './application/propertyUseCases';
 export { PropertyForm } from './components/PropertyForm';
+export { formatStatus } from './domain/formatStatus';
 export { countByStatus, getDaysInStatus } from './domain/statusFigures';
 export { propertyRoutes } from './routes';

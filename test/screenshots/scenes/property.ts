@@ -15,8 +15,12 @@ export const scenes: Scene[] = [
       await captureScreen('notes');
       await pressButton(new RegExp(t('properties.changeStatus')));
       await captureScreen('status');
+      await selectOption(t('common.statuses.won'));
+      await captureScreen('win');
+      await pressButton(t('common.cancel'));
+      await pressButton(new RegExp(t('properties.changeStatus')));
       await selectOption(t('common.statuses.rejected'));
-      await selectOption(t('properties.rejectionReasons.price'));
+      await selectOption(t('properties.rejectionReasons.soldElsewhere'));
       await captureScreen('reject');
       await pressButton(t('properties.archive.rejected.confirm'));
       await captureScreen('archived');

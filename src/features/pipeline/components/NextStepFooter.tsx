@@ -21,7 +21,7 @@ import {
   type IconComponent,
   type TextColor,
 } from '../../../shared/ui';
-import { getDaysInStatus } from '../../properties';
+import { formatStatus, getDaysInStatus } from '../../properties';
 import {
   formatDueTime,
   getDayBounds,
@@ -49,7 +49,7 @@ export function NextStepFooter({ property }: { property: Property }) {
     label: string;
     time?: string;
   } {
-    const { status, rejectionReason, statusChangedAt } = property;
+    const { status, statusChangedAt } = property;
     if (nextTask && status !== 'rejected') {
       return {
         ...DUE_STYLES[getDueState(nextTask.dueAt, getDayBounds(now))],
@@ -58,14 +58,10 @@ export function NextStepFooter({ property }: { property: Property }) {
       };
     }
     if (isPropertyArchived(property)) {
-      const reasonSuffix =
-        status === 'rejected' && rejectionReason
-          ? `: ${t(`properties.rejectionReasons.${rejectionReason}`)}`
-          : '';
       return {
         icon: Archive,
         color: 'secondary',
-        label: t(`common.statuses.${status}`) + reasonSuffix,
+        label: formatStatus(t, property),
         time: formatters.formatDayMonth(statusChangedAt, now),
       };
     }

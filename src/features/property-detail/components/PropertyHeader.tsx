@@ -19,7 +19,7 @@ import {
   Text,
   Touchable,
 } from '../../../shared/ui';
-import { getDaysInStatus } from '../../properties';
+import { formatStatus, getDaysInStatus } from '../../properties';
 import type { PropertyDetailViewModel } from '../hooks/usePropertyDetailViewModel';
 import { StageProgress } from './StageProgress';
 
@@ -33,7 +33,7 @@ function StatusControl({
 }: PropertyDetailViewModel) {
   const { t } = useTranslation();
   const dayCount = getDaysInStatus(property, useNow());
-  const statusLabel = t(`common.statuses.${property.status}`);
+  const statusLabel = formatStatus(t, property);
   const tone = STATUS_TONES[property.status];
   if (isPropertyArchived(property)) {
     return (

@@ -6,18 +6,31 @@ import Animated, {
 } from 'react-native-reanimated';
 import { STATUS_TONES, useTheme } from '../../../shared/ui';
 
-const SEGMENT_STYLE = { flex: 1, height: 6, borderRadius: 3 };
+/** By default, withTiming skips the animation if the system asks for reduced motion. */
+const TIMING = { duration: 400 };
+const FILL_STYLE = { height: '100%', borderRadius: 3 } as const;
 
-function StageSegment({ color }: { color: string }) {
-  const colorStyle = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(color, { duration: 400 }),
+function StageSegment({
+  color,
+  isReached,
+}: {
+  color: string;
+  isReached: boolean;
+}) {
+  const animatedStyle = useAnimatedStyle(() => ({
+    width: withTiming(isReached ? '100%' : '0%', TIMING),
+    backgroundColor: withTiming(color, TIMING),
   }));
-  return <Animated.View style={[SEGMENT_STYLE, colorStyle]} />;
+  return (
+    <View className="h-1.5 flex-1 rounded-full bg-border">
+      <Animated.View style={[FILL_STYLE, animatedStyle]} />
+    </View>
+  );
 }
 
 /** For a rejected property, it shows the stage in which it was rejected. */
 export function StageProgress({ property }: { property: Property }) {
-  const { colors, tones } = useTheme();
+  const { tones } = useTheme();
   const lastStage = property.statusHistory
     .filter(({ status }) => status !== 'rejected')
     .at(-1)?.status;
@@ -27,11 +40,8 @@ export function StageProgress({ property }: { property: Property }) {
       {FUNNEL_STAGES.map((stage, index) => (
         <StageSegment
           key={stage}
-          color={
-            index <= stageIndex
-              ? tones[STATUS_TONES[property.status]].fill
-              : colors.border
-          }
+          color={tones[STATUS_TONES[property.status]].fill}
+          isReached={index <= stageIndex}
         />
       ))}
     </View>

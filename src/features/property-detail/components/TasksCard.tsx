@@ -2,7 +2,13 @@ import { isPropertyArchived } from '@giebel/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../shared/i18n';
-import { Card, CardList, IconTile, ListRow } from '../../../shared/ui';
+import {
+  Card,
+  CardList,
+  IconTile,
+  ListRow,
+  useIsNarrowScreen,
+} from '../../../shared/ui';
 import { TaskRow } from '../../tasks';
 import type { PropertyDetailViewModel } from '../hooks/usePropertyDetailViewModel';
 
@@ -13,6 +19,7 @@ export function TasksCard({
 }: PropertyDetailViewModel) {
   const { t } = useTranslation();
   const { formatWeekday, formatTime } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   if (openTasks.length > 0) {
     return (
       <CardList>
@@ -21,7 +28,7 @@ export function TasksCard({
             key={task.id}
             task={task}
             subtitle={[
-              task.note && t(`tasks.kinds.${task.kind}`),
+              task.note && !isNarrow && t(`tasks.kinds.${task.kind}`),
               `${formatWeekday(task.dueAt)} ${formatTime(task.dueAt)}`,
             ]
               .filter(Boolean)

@@ -1,3 +1,4 @@
+import { getUrlHost } from '@giebel/core';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,7 +30,7 @@ export function PropertyActionsSheet({
           <ListRow
             leading={<IconTile icon={ExternalLink} tone="info" />}
             title={t('propertyDetail.openListing')}
-            subtitle={sourceUrl}
+            subtitle={getUrlHost(sourceUrl)}
             onPress={() => openLink(sourceUrl)}
           />
         )}

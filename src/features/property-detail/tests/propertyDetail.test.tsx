@@ -94,19 +94,28 @@ describe('history', () => {
     await pressButton(property.title);
   }
 
-  it('logs an incoming message at a past time, and not at a future one', async () => {
-    const { readRecords } = await openDetail();
+  async function logMessage(localTime: string) {
     await pressButton('Log');
     await selectOption('Message');
     await fillField('Text', 'Keys are ready.');
-    await fillField('Date', '2027-01-09T15:30');
+    await fillField('Date', localTime);
     await pressButton('Save');
+  }
+
+  it('refuses a message at a future time', async () => {
+    await openDetail();
+
+    await logMessage('2027-01-09T15:30');
+
     expect(
       screen.getByText('The time cannot be in the future'),
     ).toBeOnTheScreen();
+  });
 
-    await fillField('Date', '2027-01-07T15:30');
-    await pressButton('Save');
+  it('logs an incoming message at a past time', async () => {
+    const { readRecords } = await openDetail();
+
+    await logMessage('2027-01-07T15:30');
 
     expect(screen.getByText('Message from Jana Brandt')).toBeOnTheScreen();
     expect(await readRecords('historyEntry')).toMatchObject([

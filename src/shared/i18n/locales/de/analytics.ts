@@ -18,14 +18,14 @@ export const analytics: typeof source = {
     conversionDescription: 'Von {{stage}} zu {{nextStage}}: {{value}}',
   },
   stalled: {
-    label: 'Stocken',
+    label: 'Stockend',
     title: 'Stockende Objekte',
     largestStage: 'Engpass: {{stage}}',
     unchanged: '{{count}} seit über {{days}} Tagen unverändert',
     none: {
       title: 'Nichts stockt',
       message:
-        'Kein aktives Objekt hat seinen Status länger als {{days}} Tage.',
+        'Kein aktives Objekt ist seit über {{days}} Tagen im selben Status.',
     },
   },
   durations: {

@@ -9,6 +9,9 @@ import type { RecordStore } from '../../../../shared/infrastructure';
 const MIN_PARTIAL_TERM_LENGTH = 4;
 const MIN_MISSPELLED_TERM_LENGTH = 5;
 const INFLECTION_PATTERN = /(?:er|en|es|s|e|r)$/;
+/** The word for street, whitespace other than a space, and ASCII and typographic punctuation. */
+const WORD_SEPARATOR_PATTERN =
+  /str(?:asse|eet)?\b|[\t-\r\u00a0!-/:-@[-`{-~\u2000-\u202f]/g;
 
 export interface NamedProperty {
   property: Property;
@@ -21,26 +24,39 @@ export interface NamedProperty {
  * all become " linden ".
  */
 export function normalizeName(text: string): string {
-  return ` ${normalizeSearchText(text)} `.replace(
-    /(?:str(?:asse|eet)?\b|[\s!-/:-@[-`{-~‐-‧])+/g,
-    ' ',
-  );
+  return ` ${normalizeSearchText(text)} `
+    .replace(WORD_SEPARATOR_PATTERN, ' ')
+    .replace(/ {2,}/g, ' ');
 }
 
-const getPropertyName = memoizeByIdentity(
-  ({ title, street, zip, city }: Property) =>
-    normalizeName(`${title} ${street} ${zip} ${city}`),
-);
-const getContactName = memoizeByIdentity(({ name, company }: Contact) =>
-  normalizeName(`${name} ${company ?? ''}`),
+/** One call for all texts is several times faster than one for each. Stored text never contains NUL. */
+function normalizeNames(texts: string[]): string[] {
+  return normalizeName(texts.join(' \0 ')).split('\0');
+}
+
+const listPropertyNames = memoizeByIdentity((properties: readonly Property[]) =>
+  normalizeNames(
+    properties.map(
+      ({ title, street, zip, city }) => `${title} ${street} ${zip} ${city}`,
+    ),
+  ),
 );
 
+const indexContactNames = memoizeByIdentity((contacts: readonly Contact[]) => {
+  const names = normalizeNames(
+    contacts.map(({ name, company }) => `${name} ${company ?? ''}`),
+  );
+  return new Map(contacts.map(({ id }, index) => [id, names[index]]));
+});
+
 export function listNamedProperties(store: RecordStore): NamedProperty[] {
-  return store.listRecords('property').map(property => {
-    let names = getPropertyName(property);
+  const properties = store.listRecords('property');
+  const propertyNames = listPropertyNames(properties);
+  const nameByContactId = indexContactNames(store.listRecords('contact'));
+  return properties.map((property, index) => {
+    let names = propertyNames[index] ?? '';
     for (const contactId of property.contactIds) {
-      const contact = store.getRecord('contact', contactId);
-      names += contact ? getContactName(contact) : '';
+      names += nameByContactId.get(contactId) ?? '';
     }
     return { property, names };
   });

@@ -29,5 +29,10 @@ export interface AssistantClient {
   requestReply(request: ModelRequest): Promise<ModelReply>;
 }
 
+export interface AssistantPorts {
+  /** Null while ASSISTANT_BASE_URL is not set. */
+  assistantClient: AssistantClient | null;
+}
+
 /** The model gave no usable reply. The message is logged, so it must quote neither prompt nor reply. */
 export class ModelError extends Error {}

@@ -37,8 +37,8 @@ function findTitles(
     .flatMap(({ id, title }) => {
       const start = answer.indexOf(title);
       const end = start + title.length;
-      const neighbours = answer.charAt(start - 1) + answer.charAt(end);
-      return start < 0 || WORD_CHARACTER_PATTERN.test(neighbours)
+      const adjacentCharacters = answer.charAt(start - 1) + answer.charAt(end);
+      return start < 0 || WORD_CHARACTER_PATTERN.test(adjacentCharacters)
         ? []
         : [{ propertyId: id, start, end }];
     });

@@ -1,11 +1,12 @@
 export {
   ModelError,
   type AssistantClient,
+  type AssistantPorts,
   type ModelReply,
   type ModelRequest,
   type ToolCall,
 } from './AssistantClient';
+export { createAssistantPorts } from './createAssistantPorts';
 export type { ModelInput } from './modelInput';
-export { createAssistantPorts, type AssistantPorts } from './ports';
 export { assistantRoutes } from './routes';
 export type { ReplyArguments } from './tools';

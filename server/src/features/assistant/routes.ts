@@ -4,9 +4,8 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import moment from 'moment-timezone';
 import { HttpError, requireService } from '../../http/HttpError';
 import type { RouteContext } from '../../http/routeContext';
-import { ModelError } from './AssistantClient';
+import { ModelError, type AssistantPorts } from './AssistantClient';
 import { answerQuestion } from './assistantService';
-import type { AssistantPorts } from './ports';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 

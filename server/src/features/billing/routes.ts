@@ -20,7 +20,7 @@ const NOTIFICATION_PATHS: Record<StoreName, string> = {
 export const billingRoutes: FastifyPluginAsyncZod<
   RouteContext & BillingPorts
 > = async (server, routeContext) => {
-  const context = { ...routeContext, log: server.log };
+  const context = { ...routeContext, logger: server.log };
   const { database, clock, rateLimiter } = context;
 
   server.post(

@@ -1,12 +1,10 @@
-import moment from 'moment';
+import { DAY_MS } from '@giebel/core';
 import type { StoreSubscription } from './storeClient';
 
 /** A store may report a renewal shortly after the period has ended. */
-const RENEWAL_MARGIN_MS = moment.duration(1, 'hour').asMilliseconds();
-const CHECK_INTERVAL_MS = moment.duration(1, 'day').asMilliseconds();
-export const RETRY_INTERVAL_MS = moment
-  .duration(10, 'minutes')
-  .asMilliseconds();
+const RENEWAL_MARGIN_MS = 60 * 60_000;
+const CHECK_INTERVAL_MS = DAY_MS;
+export const RETRY_INTERVAL_MS = 10 * 60_000;
 
 /** Returns the time at which premium ends, or null if none of subscriptions grants it. */
 export function getPlanExpiry(

@@ -1,6 +1,7 @@
 import type { StoreName } from '@giebel/core';
-import { and, desc, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
 import { z } from 'zod';
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { Database, Queryable } from '../../db/database';
 import { subscriptions } from '../../db/schema/subscriptions';
 import { users, type User } from '../../db/schema/users';
@@ -75,15 +76,12 @@ export function saveSubscription(
   const { accountId, expiresAt, isAutoRenewing, replacedSubscriptionId } =
     subscription;
   return database.transaction(async transaction => {
-    // A new subscription has no row to lock.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${key.subscriptionId}))`,
-    );
-    const stored = await findSubscription(transaction, key);
-    if (stored && stored.checkedAt > checkedAt) {
-      return stored.userId;
+    await acquireAdvisoryLock(transaction, key.subscriptionId);
+    const storedRow = await findSubscription(transaction, key);
+    if (storedRow && storedRow.checkedAt > checkedAt) {
+      return storedRow.userId;
     }
-    const replaced = replacedSubscriptionId
+    const replacedRow = replacedSubscriptionId
       ? await findSubscription(transaction, {
           ...key,
           subscriptionId: replacedSubscriptionId,
@@ -93,8 +91,8 @@ export function saveSubscription(
     // In order of precedence: the claimant gets only a subscription that no existing account owns.
     const candidateIds = [
       accountId?.toLowerCase(),
-      stored?.userId,
-      replaced?.userId,
+      storedRow?.userId,
+      replacedRow?.userId,
       claimantId,
     ];
     const candidates = await lockExistingUsers(transaction, candidateIds);
@@ -120,11 +118,11 @@ export function saveSubscription(
         target: [subscriptions.store, subscriptions.subscriptionId],
         set: values,
       });
-    if (replaced) {
+    if (replacedRow) {
       await transaction
         .update(subscriptions)
         .set({ expiresAt: null, nextCheckAt: null })
-        .where(matchKey(replaced));
+        .where(matchKey(replacedRow));
     }
     for (const user of candidates) {
       await updatePlan(transaction, user);

@@ -20,10 +20,10 @@ const KEY_VARIABLE_NAMES: Record<StoreName, string> = {
 };
 
 type BillingContext = BillingPorts &
-  Pick<RouteContext, 'database' | 'clock'> & { log: FastifyBaseLogger };
+  Pick<RouteContext, 'database' | 'clock'> & { logger: FastifyBaseLogger };
 
 async function callStore<Result>(
-  { storeClients, log }: BillingContext,
+  { storeClients, logger }: BillingContext,
   store: StoreName,
   sendRequest: (client: StoreClient) => Promise<Result>,
 ): Promise<Result> {
@@ -31,7 +31,7 @@ async function callStore<Result>(
   try {
     return await sendRequest(client);
   } catch (error) {
-    log.error({ err: error, store }, 'store request failed');
+    logger.error({ err: error, store }, 'store request failed');
     throw new HttpError(
       'service_unavailable',
       `The request to ${store} failed`,
@@ -48,7 +48,7 @@ async function refreshSubscription(
   key: SubscriptionKey,
   claimantId?: string,
 ): Promise<string | undefined> {
-  const { database, clock, log } = context;
+  const { database, clock, logger } = context;
   const checkedAt = clock.now();
   const subscription = await callStore(context, key.store, client =>
     client.getSubscription(key.subscriptionId),
@@ -68,7 +68,7 @@ async function refreshSubscription(
     await subscription
       .acknowledgePurchase?.()
       .catch((error: unknown) =>
-        log.warn({ err: error }, 'purchase acknowledgement failed'),
+        logger.warn({ err: error }, 'purchase acknowledgement failed'),
       );
   }
   return ownerId;
@@ -123,10 +123,10 @@ export async function handleNotification(
 export async function refreshDueSubscriptions(
   context: BillingContext,
 ): Promise<void> {
-  const { database, clock, log } = context;
+  const { database, clock, logger } = context;
   for (const key of await claimDueSubscriptions(database, clock.now())) {
     await refreshSubscription(context, key).catch((error: unknown) =>
-      log.warn({ err: error }, 'subscription check failed'),
+      logger.warn({ err: error }, 'subscription check failed'),
     );
   }
 }

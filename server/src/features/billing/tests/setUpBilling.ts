@@ -88,7 +88,7 @@ export function setUpBilling() {
       refreshDueSubscriptions({
         ...getPorts(),
         database: testServer.database,
-        log: testServer.server.log,
+        logger: testServer.server.log,
         clock: { now: () => new Date(timestamp) },
       }),
   };

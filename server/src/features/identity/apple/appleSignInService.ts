@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import type { AppleSignInRequest } from '@giebel/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../../db/acquireAdvisoryLock';
 import { appleIdentities } from '../../../db/schema/identity';
 import { users, type User } from '../../../db/schema/users';
 import { createUser } from '../../account';
@@ -17,10 +18,7 @@ function findOrCreateAppleUser(
   displayName: string,
 ): Promise<User> {
   return database.transaction(async transaction => {
-    // Two concurrent first sign-ins have no row to lock yet.
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`,
-    );
+    await acquireAdvisoryLock(transaction, subject);
     const [row] = await transaction
       .select({ user: users })
       .from(appleIdentities)

@@ -50,7 +50,7 @@ export async function sendResetCode(
 }
 
 /** Counts one attempt, and deletes the stored code if it matches. Returns whether it did. */
-function attemptCode(
+function verifyCode(
   { database, clock, jwtSecret }: RouteContext,
   userId: string,
   code: string,
@@ -84,7 +84,7 @@ export async function consumeResetCode(
   code: string,
 ): Promise<User> {
   const user = await findPasswordUser(context.database, email);
-  if (!user || !(await attemptCode(context, user.id, code))) {
+  if (!user || !(await verifyCode(context, user.id, code))) {
     throw new HttpError(
       'invalid_reset_code',
       'code is incorrect, used, expired or has no attempts left',

@@ -1,4 +1,4 @@
-import { createAssistantPorts } from '../ports';
+import { createAssistantPorts } from '../createAssistantPorts';
 
 function createClient(environment: object) {
   return createAssistantPorts({

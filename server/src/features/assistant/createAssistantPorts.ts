@@ -1,7 +1,7 @@
 import { MODEL_TIMEOUT_MS } from '@giebel/core';
 import { z } from 'zod';
 import { ConfigError, parseEnvironment, type Environment } from '../../config';
-import type { AssistantClient } from './AssistantClient';
+import type { AssistantPorts } from './AssistantClient';
 import { createChatCompletionsClient } from './chatCompletionsClient';
 
 const RETRY_DELAY_MS = 1000;
@@ -31,11 +31,6 @@ const assistantEnvironmentSchema = z
     path: ['ASSISTANT_API_KEY'],
     message: 'required unless ASSISTANT_SELF_HOSTED is true',
   });
-
-export interface AssistantPorts {
-  /** Null while ASSISTANT_BASE_URL is not set. */
-  assistantClient: AssistantClient | null;
-}
 
 export function createAssistantPorts(environment: Environment): AssistantPorts {
   if (!environment.ASSISTANT_BASE_URL) {

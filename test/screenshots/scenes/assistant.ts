@@ -89,6 +89,14 @@ export const scenes: Scene[] = [
         t('assistant.suggestions.overdue'),
       );
       await captureScreen('offline');
+      await context.setOffline(false);
+      await fillField(
+        t('assistant.question'),
+        `${REQUESTS[context.language].note}. `.repeat(20),
+      );
+      await captureScreen('question-too-long');
+      await pressButton(t('assistant.newChat.label'));
+      await captureScreen('new-chat');
     },
   },
   {
@@ -111,6 +119,7 @@ export const scenes: Scene[] = [
       await pressButton(t('assistant.action.reject'));
       await captureScreen('action-dismissed');
       await askQuestion(context, requests.reject);
+      await captureScreen('action-archive');
       await toggleWritePermission(context);
       await pressButton(t('assistant.action.confirm'));
       await captureScreen('action-failed');

@@ -97,11 +97,14 @@ export function ActionCard(props: ActionCardProps) {
         </View>
       )}
       {(state === 'confirmed' || state === 'rejected') && (
-        <View className="-my-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-          <Badge
-            {...STATE_BADGES[state]}
-            label={t(`assistant.action.states.${state}`)}
-          />
+        <View className="-my-2.5 flex-row flex-wrap items-center justify-between gap-x-3">
+          {/* The padding gives the badge the height of the link's touch target. */}
+          <View className="max-w-full py-2.5">
+            <Badge
+              {...STATE_BADGES[state]}
+              label={t(`assistant.action.states.${state}`)}
+            />
+          </View>
           {state === 'confirmed' && openProperty && (
             <LinkButton
               label={t('assistant.action.openProperty')}

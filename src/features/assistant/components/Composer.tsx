@@ -26,7 +26,6 @@ export function Composer({
   const [text, setText] = useState('');
   // A question in flight is shown in the thread, and returns to the field if it fails.
   const isInFlight = text === pendingText;
-  const visibleText = isInFlight ? '' : text;
   const isTooLong = text.length > MAX_QUESTION_LENGTH;
 
   return (
@@ -44,13 +43,12 @@ export function Composer({
           <TextInput
             aria-label={t('assistant.question')}
             placeholder={t('assistant.questionPlaceholder')}
-            value={visibleText}
+            value={isInFlight ? '' : text}
             onChangeText={setText}
             readOnly={isInFlight}
             multiline
-            numberOfLines={visibleText === '' ? 1 : undefined}
             textAlignVertical="center"
-            className="max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-border bg-card px-4 py-[11px] font-regular text-[15px]"
+            className="max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-border bg-card px-4 py-3 font-regular text-[15px]"
             style={{ color: colors.foreground }}
             placeholderTextColor={colors.secondary}
             keyboardAppearance={colorScheme}

@@ -1,19 +1,25 @@
 import { MAX_QUESTION_LENGTH } from '@giebel/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipGroup, IconButton, TextField } from '../../../shared/ui';
 import type { ChatMessage } from '../domain/chatMessage';
 import type { AssistantViewModel } from '../hooks/useAssistantViewModel';
 
+interface RevisionControlsProps extends AssistantViewModel {
+  message: ChatMessage;
+  text: string;
+  onChangeText(text: string): void;
+}
+
 export function RevisionControls({
   message,
+  text,
+  onChangeText,
   canAsk,
   submitQuestion,
-}: AssistantViewModel & { message: ChatMessage }) {
+}: RevisionControlsProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const presets = [
     t('assistant.draft.shorter'),
     t('assistant.draft.morePersonal'),
@@ -25,7 +31,7 @@ export function RevisionControls({
       submitQuestion({
         text,
         revisedMessage: message,
-        onAnswered: () => setText(''),
+        onAnswered: () => onChangeText(''),
       });
     }
   }
@@ -49,7 +55,7 @@ export function RevisionControls({
         placeholder={t('assistant.draft.revision')}
         isLabelHidden
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         maxLength={MAX_QUESTION_LENGTH}
         returnKeyType="send"
         onSubmitEditing={submitText}

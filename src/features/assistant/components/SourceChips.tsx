@@ -41,16 +41,24 @@ function TaskChip({ id }: { id: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const task = useRecord('task', id);
+  const property = useRecord('property', task?.propertyId);
+  if (!task || !property) {
+    return null;
+  }
+  const title = getTaskTitle(t, task);
   return (
-    task && (
-      <Chip
-        icon={CalendarCheck}
-        label={getTaskTitle(t, task)}
-        onPress={() =>
-          navigation.navigate('PropertyDetail', { propertyId: task.propertyId })
-        }
-      />
-    )
+    <Chip
+      icon={CalendarCheck}
+      // Without a note, all tasks of a kind have the same title.
+      label={
+        task.note.trim()
+          ? title
+          : `${title}, ${property.street || property.title}`
+      }
+      onPress={() =>
+        navigation.navigate('PropertyDetail', { propertyId: property.id })
+      }
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -40,6 +40,8 @@ export function Thread(viewModel: AssistantViewModel) {
   const { thread, messages, pendingText } = viewModel;
   const scrollViewRef =
     useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  // Held here, since the field moves to each new draft.
+  const [revisionText, setRevisionText] = useState('');
   const lastQuestion = messages.at(-2);
   const lastDraftMessage = messages.filter(({ draft }) => draft).at(-1);
 
@@ -55,6 +57,7 @@ export function Thread(viewModel: AssistantViewModel) {
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       bottomOffset={KEYBOARD_OFFSET}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
     >
@@ -71,7 +74,12 @@ export function Thread(viewModel: AssistantViewModel) {
         ) : (
           <Answer key={message.id} thread={thread} message={message}>
             {message === lastDraftMessage && (
-              <RevisionControls {...viewModel} message={message} />
+              <RevisionControls
+                {...viewModel}
+                message={message}
+                text={revisionText}
+                onChangeText={setRevisionText}
+              />
             )}
           </Answer>
         ),

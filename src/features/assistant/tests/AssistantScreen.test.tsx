@@ -175,18 +175,30 @@ describe('a draft', () => {
     expect(await services.clipboard.getString()).toBe('Dear Ms Brandt');
   });
 
-  it('is revised by preset and by free text', async () => {
+  it('is revised by a preset', async () => {
     const { api } = await openAssistant(DRAFT);
     await askQuestion();
 
     await pressButton('Shorter');
+
+    expect(api.listRequests('POST /assistant').at(-1).body).toMatchObject({
+      question: 'Shorter',
+      draftToRevise: 'Dear Ms Brandt',
+    });
+  });
+
+  it('is revised by free text, also when a preset is used while typing', async () => {
+    const { api } = await openAssistant(DRAFT);
+    await askQuestion();
     await fillField('Describe a change', 'Mention Monday');
+    await pressButton('Shorter');
+
     await pressButton('Revise draft');
 
-    expect(api.listRequests('POST /assistant').slice(1)).toMatchObject([
-      { body: { question: 'Shorter', draftToRevise: 'Dear Ms Brandt' } },
-      { body: { question: 'Mention Monday', draftToRevise: 'Dear Ms Brandt' } },
-    ]);
+    expect(api.listRequests('POST /assistant').at(-1).body).toMatchObject({
+      question: 'Mention Monday',
+      draftToRevise: 'Dear Ms Brandt',
+    });
   });
 
   it('is handed to the send screen with its recipient', async () => {

@@ -63,15 +63,15 @@ const archived = addProperty(
   { name: 'Deniz Aydin', company: 'Kranich & Partner' },
   'The survey found asbestos.',
 );
-const common = addProperty(
+const periodFlat = addProperty(
   { title: 'Altbauwohnung in Plagwitz', street: 'Lindenstraße 214' },
   { name: 'Helga Voigt' },
 );
-const spaced = addProperty(
+const townhouse = addProperty(
   { title: 'Stadthaus in Plagwitz', street: 'Weißenfelser Straße 301' },
   { name: 'Paul Meier' },
 );
-const noted = addProperty(
+const saunaFlat = addProperty(
   { title: 'Apartment in Gohlis', notes: 'Mit Sauna im Souterrain' },
   { name: 'Nora Winter' },
 );
@@ -135,15 +135,21 @@ const QUESTIONS = [
   ['Warum habe ich die Pittlerstraße abgesagt?', [archived.newest]],
   ['Which property had asbestos?', [archived.oldest]],
   ['Was kam von Kranich & Partner?', [archived.newest]],
-  ['Set 214 Linden Street to negotiating', [common.property]],
-  ['Wie ist der Stand bei Lindenstr. 214?', [common.newest]],
-  ['Summarize the Plagwitz flat of Mrs Voigt', [common.oldest, common.newest]],
-  ['Wann ist die nächste Wiedervorlage für Frau Vogt?', [common.task]],
-  ['Add a note to Weissenfelser Strasse 301: roof is new', [spaced.property]],
-  ['Was kostet die Weißenfelserstraße 301?', [spaced.property]],
-  ['Has Paul Meyer replied?', [spaced.newest]],
-  ['Was wurde zur Gohliser Wohnung mit Sauna besprochen?', [noted.newest]],
-  ['Where do we stand with the apartment with a sauna?', [noted.newest]],
+  ['Set 214 Linden Street to negotiating', [periodFlat.property]],
+  ['Wie ist der Stand bei Lindenstr. 214?', [periodFlat.newest]],
+  [
+    'Summarize the Plagwitz flat of Mrs Voigt',
+    [periodFlat.oldest, periodFlat.newest],
+  ],
+  ['Wann ist die nächste Wiedervorlage für Frau Vogt?', [periodFlat.task]],
+  [
+    'Add a note to Weissenfelser Strasse 301: roof is new',
+    [townhouse.property],
+  ],
+  ['Was kostet die Weißenfelserstraße 301?', [townhouse.property]],
+  ['Has Paul Meyer replied?', [townhouse.newest]],
+  ['Was wurde zur Gohliser Wohnung mit Sauna besprochen?', [saunaFlat.newest]],
+  ['Where do we stand with the apartment with a sauna?', [saunaFlat.newest]],
   ['Was habe ich zuletzt gekauft?', [won.property]],
   ['What is left to do for the deal in Halle?', [won.task]],
   ['Was habe ich in 06108?', [won.property]],
@@ -169,11 +175,11 @@ function selectContextJson(text: string, messages = []): string {
 
 describe('among 5,000 properties', () => {
   it('at least 38 of 40 questions get all their records', () => {
-    const coveredQuestions = QUESTIONS.filter(([question, neededRecords]) => {
+    const coveredQuestions = QUESTIONS.filter(([question, expectedRecords]) => {
       const json = selectContextJson(question);
       return (
-        neededRecords.length > 0 &&
-        neededRecords.every(({ id }) => json.includes(`"id":"${id}"`))
+        expectedRecords.length > 0 &&
+        expectedRecords.every(({ id }) => json.includes(`"id":"${id}"`))
       );
     });
 

@@ -6,13 +6,9 @@ import {
   buildProperty,
   buildTask,
 } from '../../../../test/factories';
-import { createMemoryStorage } from '../../../../test/fakes/memoryStorage';
 import { applyAction } from '../application/applyAction';
 import { askAssistant } from '../application/askAssistant';
 import { buildAssistantRequest } from '../application/buildAssistantRequest';
-import { truncateText } from '../domain/context/truncateText';
-import { getRemainingRequestCount } from '../domain/quota';
-import { ChatThread } from '../infrastructure/ChatThread';
 import { buildAnswer } from './buildAnswer';
 
 const property = buildProperty();
@@ -103,13 +99,13 @@ describe('buildAssistantRequest', () => {
   });
 
   it('keeps room for the tasks of today beside properties with long notes', async () => {
-    const wordyProperties = Array.from({ length: 12 }, (_, index) =>
+    const propertiesWithNotes = Array.from({ length: 12 }, (_, index) =>
       buildProperty({
         title: index < 6 ? 'Loft' : 'Villa',
         notes: 'Long text. '.repeat(450),
       }),
     );
-    const sources = wordyProperties
+    const sources = propertiesWithNotes
       .slice(6)
       .map(({ id }) => ({ type: 'property', id }));
     const dueTask = buildTask({
@@ -118,7 +114,7 @@ describe('buildAssistantRequest', () => {
     });
 
     const { context } = await buildRequest(
-      { property: [...wordyProperties, property], task: [dueTask] },
+      { property: [...propertiesWithNotes, property], task: [dueTask] },
       'Apart from the lofts, what is due today?',
       [buildAnswer({ sources })],
     );
@@ -145,12 +141,6 @@ describe('buildAssistantRequest', () => {
       'The roof leaks.',
     );
   });
-});
-
-it('truncateText never cuts through a phone number', () => {
-  expect(truncateText('Please call on 0171 392 0012 today', 22)).toBe(
-    'Please call …',
-  );
 });
 
 it('askAssistant sends nothing before consent', async () => {
@@ -253,42 +243,4 @@ describe('applyAction', () => {
       expect(context.store.getOutboxSummary().pendingCount).toBe(0);
     },
   );
-});
-
-describe('ChatThread', () => {
-  async function openThread(storage = createMemoryStorage()) {
-    const thread = new ChatThread(storage, jest.fn());
-    await thread.open();
-    return { thread, storage };
-  }
-
-  it('stores nothing once the session has ended', async () => {
-    const { thread, storage } = await openThread();
-    thread.close();
-
-    await thread.appendExchange(buildAnswer({ role: 'user' }), buildAnswer());
-
-    expect(storage.values.size).toBe(0);
-  });
-
-  it('starts empty when the stored thread is unreadable', async () => {
-    const { thread } = await openThread(
-      createMemoryStorage(new Map([['assistantThread', '{']])),
-    );
-
-    expect(thread.listMessages()).toEqual([]);
-  });
-});
-
-it.each([
-  ['2027-01-31T22:59:00Z', 0],
-  ['2027-01-31T23:00:00Z', 5],
-])('at %s, an exceeded January quota leaves %i requests', (now, expected) => {
-  const quota = {
-    requestCount: 40,
-    requestLimit: 5,
-    resetsAt: '2027-01-31T23:00:00.000Z',
-  };
-
-  expect(getRemainingRequestCount(quota, new Date(now))).toBe(expected);
 });

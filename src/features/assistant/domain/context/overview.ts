@@ -73,7 +73,7 @@ export function readOverview(store: RecordStore, now: Date) {
   };
 }
 
-/** Fills the rest of the budget, the most pressing records first. A small account fits completely. */
+/** Fills the rest of the budget, the most urgent records first. A small account fits completely. */
 export function addOverview(
   builder: ContextBuilder,
   store: RecordStore,
@@ -94,7 +94,7 @@ export function addOverview(
       addExcerpt,
     );
   const recentEntries = selectRecentEntries(store.listRecords('historyEntry'));
-  const latestStageFirst = [...ACTIVE_STATUSES]
+  const propertiesByStage = [...ACTIVE_STATUSES]
     .reverse()
     .flatMap(stage =>
       activeProperties.filter(({ status }) => status === stage),
@@ -108,8 +108,8 @@ export function addOverview(
     addOpenTask,
   );
   builder.addSection(recentHistory, recentEntries, addExcerpt);
-  builder.addSection(remainder, latestStageFirst, builder.addPropertySummary);
+  builder.addSection(remainder, propertiesByStage, builder.addPropertySummary);
   builder.addSection(remainder, openTasks, addOpenTask);
-  builder.addSection(remainder, latestStageFirst, addDetail);
+  builder.addSection(remainder, propertiesByStage, addDetail);
   builder.addSection(remainder, store.listRecords('property'), addDetail);
 }

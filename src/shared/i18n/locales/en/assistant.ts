@@ -33,7 +33,7 @@ export const assistant = {
   },
   errors: {
     offline: 'You can keep typing, and send once you are back online.',
-    retry: 'No answer. Try again',
+    retry: 'Try again',
     unavailable: 'The assistant could not reply. This request was not counted.',
   },
   disabled: {

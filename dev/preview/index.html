@@ -28,6 +28,12 @@
       * {
         scrollbar-width: none;
       }
+      /* On a phone, a Text in a row shrinks only if its style says so. */
+      :where(#root [dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       input,
       textarea {
         outline: none;

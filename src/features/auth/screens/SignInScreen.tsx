@@ -1,12 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormTextField } from '../../../shared/forms';
 import {
   Banner,
   Button,
   Hero,
+  HeroStatusBarBackground,
   LinkButton,
   ScreenContent,
   SegmentedControl,
@@ -32,17 +32,6 @@ function BrandHeader() {
       </View>
       <Text color="onPrimary">{t('auth.tagline')}</Text>
     </Hero>
-  );
-}
-
-/** Keeps the light status bar legible while the form scrolls under it. */
-function StatusBarBackground() {
-  const { top } = useSafeAreaInsets();
-  return (
-    <View
-      className="absolute left-0 right-0 top-0 bg-primary"
-      style={{ height: top }}
-    />
   );
 }
 
@@ -130,7 +119,7 @@ export function SignInScreen() {
         )}
         <LegalLinks />
       </ScreenContent>
-      <StatusBarBackground />
+      <HeroStatusBarBackground />
     </>
   );
 }

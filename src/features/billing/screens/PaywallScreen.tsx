@@ -1,16 +1,17 @@
 import { PLAN_LIMITS } from '@giebel/core';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
   Hero,
+  HeroStatusBarBackground,
   IconButton,
-  MAX_CONTROL_FONT_SCALE,
   ScreenContent,
   ScreenFooter,
   Text,
+  useHasLargeText,
 } from '../../../shared/ui';
 import { PlanComparison } from '../components/PlanComparison';
 import { PurchaseActions } from '../components/PurchaseActions';
@@ -39,8 +40,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   const { top } = useSafeAreaInsets();
   const viewModel = usePaywallViewModel();
   // With large text, a fixed footer would cover the screen.
-  const hasFixedFooter =
-    useWindowDimensions().fontScale <= MAX_CONTROL_FONT_SCALE;
+  const hasFixedFooter = !useHasLargeText();
   const actions = <PurchaseActions viewModel={viewModel} />;
 
   return (
@@ -58,7 +58,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
         {!hasFixedFooter && actions}
       </ScreenContent>
       {hasFixedFooter && <ScreenFooter>{actions}</ScreenFooter>}
-      <View className="absolute inset-x-0 bg-primary" style={{ height: top }} />
+      <HeroStatusBarBackground />
       <View className="absolute right-2" style={{ top: top + 8 }}>
         <IconButton
           icon={X}

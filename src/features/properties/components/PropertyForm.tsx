@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { FormTextField } from '../../../shared/forms';
 import {
   Button,
+  FieldRow,
   NavigationBar,
   Screen,
   ScreenContent,
@@ -92,7 +93,7 @@ export function PropertyForm({
           placeholder={t('properties.streetPlaceholder')}
           autoCapitalize="words"
         />
-        <View className="flex-row gap-3">
+        <FieldRow>
           <FormTextField
             {...getFieldProps('zip')}
             nextName="city"
@@ -105,8 +106,8 @@ export function PropertyForm({
             autoCapitalize="words"
             className="flex-[2]"
           />
-        </View>
-        <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        </FieldRow>
+        <FieldRow>
           <FormTextField
             {...getFieldProps('price')}
             nextName="rooms"
@@ -129,7 +130,7 @@ export function PropertyForm({
               className="flex-[5]"
             />
           </View>
-        </View>
+        </FieldRow>
         {!(property && isPropertyArchived(property)) && (
           <Controller
             control={form.control}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -12,6 +13,7 @@ export interface RowContentProps {
   title: string;
   titleColor?: TextColor;
   subtitle?: string;
+  value?: string;
 }
 
 export function RowContent({
@@ -19,12 +21,18 @@ export function RowContent({
   title,
   titleColor,
   subtitle,
+  value,
 }: RowContentProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <>
       {leading}
       <View className="shrink grow">
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text
+          variant="rowTitle"
+          color={titleColor}
+          numberOfLines={hasLargeText ? 3 : 2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -32,29 +40,11 @@ export function RowContent({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && hasLargeText && (
+          <Text variant="secondary">{value}</Text>
+        )}
       </View>
-    </>
-  );
-}
-
-interface ListRowProps extends RowContentProps {
-  value?: string;
-  /** Replaces the chevron. It sits beside the pressable area, so it may hold controls. */
-  trailing?: ReactNode;
-  onPress?(): void;
-}
-
-export function ListRow({
-  value,
-  trailing,
-  onPress,
-  ...content
-}: ListRowProps) {
-  const className = `flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 ${trailing ? 'pr-2' : 'pr-3.5'}`;
-  const body = (
-    <>
-      <RowContent {...content} />
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text
           variant="secondary"
           numberOfLines={2}
@@ -65,6 +55,17 @@ export function ListRow({
       )}
     </>
   );
+}
+
+interface ListRowProps extends RowContentProps {
+  /** Replaces the chevron. It sits beside the pressable area, so it may hold controls. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({ trailing, onPress, ...content }: ListRowProps) {
+  const className = `flex-1 flex-row items-center gap-3 py-2.5 pl-3.5 ${trailing ? 'pr-2' : 'pr-3.5'}`;
+  const body = <RowContent {...content} />;
   return (
     <View className="flex-row items-center">
       {onPress ? (

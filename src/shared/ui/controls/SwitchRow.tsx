@@ -33,6 +33,7 @@ export function SwitchRow({
     <Touchable
       role="switch"
       aria-label={content.title}
+      accessibilityHint={content.subtitle}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -96,13 +97,17 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const { top, bottom } = useSafeAreaInsets();
+  // The library's own avoidKeyboard has no effect on Android.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? height : 0,
+  );
   useEffect(() => clearVisibleToast, []);
   const host = (
     <Toast
       config={TOAST_CONFIG}
       type="themed"
       topOffset={top + TOP_OFFSET}
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
     />
   );
   // iOS presents modals above the root view.

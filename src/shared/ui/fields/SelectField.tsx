@@ -11,6 +11,9 @@ import { useTheme } from '../theme/ThemeProvider';
 import { FONT_FAMILIES, type Tone } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
 
+/** TalkBack skips a view whose opacity is 0. */
+const OVERLAY_OPACITY = 0.01;
+
 /** Expands to a wheel on iOS. On Android, a transparent picker over the field opens the system dialog. */
 export function SelectField<Value extends string>({
   options,
@@ -76,7 +79,7 @@ export function SelectField<Value extends string>({
             <Picker
               {...pickerProps}
               prompt={fieldProps.label}
-              style={[StyleSheet.absoluteFill, { opacity: 0 }]}
+              style={[StyleSheet.absoluteFill, { opacity: OVERLAY_OPACITY }]}
             />
           </>
         )}

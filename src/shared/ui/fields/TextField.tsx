@@ -60,6 +60,7 @@ export function TextField({
         {icon && <Icon icon={icon} size={18} color="secondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || warning}
           className={`min-w-0 flex-1 px-0 py-3 font-regular text-[15px] ${inputProps.multiline ? 'min-h-24' : 'min-h-11'}`}
           style={{ color: theme.colors.foreground }}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -16,3 +16,14 @@ export function Hero({ children }: PropsWithChildren) {
     </View>
   );
 }
+
+/** Keeps the light status bar legible after the Hero has scrolled away. */
+export function HeroStatusBarBackground() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      className="absolute inset-x-0 top-0 bg-primary"
+      style={{ height: top }}
+    />
+  );
+}

@@ -16,49 +16,45 @@ export function NavigationBar({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <View className="flex-row items-center gap-1 p-2">
-      <View
-        className={`flex-1 items-start ${isModal ? 'min-w-[108px]' : 'min-w-11'}`}
-      >
-        {isModal ? (
-          <Touchable
-            onPress={() => navigation.goBack()}
-            className="justify-center pl-3"
-          >
-            <Text
-              variant="bodyMedium"
-              color="info"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {t('common.cancel')}
-            </Text>
-          </Touchable>
-        ) : (
-          <IconButton
-            icon={ChevronLeft}
-            variant="plain"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-      </View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="control"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          className="shrink"
+    <View className="flex-row items-center p-2">
+      {isModal ? (
+        <Touchable
+          onPress={() => navigation.goBack()}
+          className="w-28 justify-center pl-3"
         >
-          {title}
-        </Text>
+          <Text
+            variant="bodyMedium"
+            color="info"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {t('common.cancel')}
+          </Text>
+        </Touchable>
+      ) : (
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
       )}
-      <View
-        className={`flex-1 flex-row justify-end ${children ? 'min-w-[88px]' : 'min-w-3'}`}
-      >
-        {children}
+      <View className="flex-1 flex-row pr-3">
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="control"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="max-w-full grow text-center"
+          >
+            {title}
+          </Text>
+        )}
+        {/* Offsets the button's width to centre the title, and shrinks for a long one. */}
+        <View className={`shrink ${isModal ? 'w-[100px]' : 'w-8'}`} />
       </View>
+      {children}
     </View>
   );
 }

@@ -66,8 +66,17 @@ export const TEXT_STYLES = {
   },
 } satisfies Record<string, TextStyle>;
 
+type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Large type grows less than body text, so that a long German word still fits on a line. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+};
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TEXT_STYLES;
+  variant?: TextVariant;
   /** Defaults to secondary for the variants secondary, section and caption. */
   color?: TextColor;
 }
@@ -79,7 +88,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps) {
     : 'foreground';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? defaultColor] },

@@ -36,6 +36,7 @@ export function createPreviewServices(): Services {
     deepLinks: createPreviewDeepLinks(),
     subscribeToForeground,
     getDeviceLanguages: () => navigator.languages,
+    setColorScheme: () => undefined,
     hideSplashScreen: () => Promise.resolve(),
     DateTimeInput: PreviewDateTimeInput,
     WebPage: PreviewWebPage,

@@ -24,6 +24,10 @@ async function loadStoredState(services: Services, queryClient: QueryClient) {
 
 function ThemedApp() {
   const { appearance } = usePreferences();
+  const { setColorScheme } = useServices();
+  useEffect(() => {
+    setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setColorScheme]);
   return (
     <ThemeProvider appearance={appearance}>
       <RootNavigator />

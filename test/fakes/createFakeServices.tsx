@@ -67,6 +67,7 @@ export function createFakeServices(apiUrl: string) {
     deepLinks: createFakeDeepLinks(),
     subscribeToForeground: listener => subscribeToEvent('foreground', listener),
     getDeviceLanguages: () => ['en-GB'],
+    setColorScheme: () => undefined,
     hideSplashScreen: () => Promise.resolve(),
     DateTimeInput: FakeDateTimeInput,
     WebPage: FakeWebPage,

@@ -1,6 +1,7 @@
 import { systemClock } from '@giebel/core';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
 import { createNativeAppleAuth } from '../../shared/infrastructure/native/appleAuth';
@@ -34,6 +35,7 @@ export function createNativeServices(config: AppConfig): Services {
     deepLinks: createNativeDeepLinks(),
     subscribeToForeground,
     getDeviceLanguages: () => getLocales().map(locale => locale.languageTag),
+    setColorScheme: Appearance.setColorScheme,
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
     DateTimeInput: NativeDateTimeInput,
     WebPage: NativeWebPage,

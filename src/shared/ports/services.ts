@@ -1,5 +1,6 @@
 import type { Clock } from '@giebel/core';
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { AppleAuth } from './appleAuth';
 import type { BillingService } from './billingService';
 import type { DeepLinks } from './deepLinks';
@@ -39,6 +40,8 @@ export interface Services {
   subscribeToForeground(listener: () => void): () => void;
   /** Returns BCP 47 tags, the preferred one first. */
   getDeviceLanguages(): readonly string[];
+  /** Applies to what the system draws for the app, such as pickers and the navigation bar. */
+  setColorScheme(colorScheme: ColorSchemeName): void;
   hideSplashScreen(): Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   WebPage: ComponentType<WebPageProps>;

@@ -50,6 +50,20 @@ describe('appearance', () => {
 
     expect(screen.getByText('Welcome, Lena')).toHaveStyle({ color: '#F8FAFC' });
   });
+
+  it("also applies to the system's pickers and bars", async () => {
+    const setColorScheme = jest.fn();
+    await renderApp({
+      beforeLaunch({ services }) {
+        services.setColorScheme = setColorScheme;
+      },
+    });
+    await openSettingsRow(/Appearance/);
+
+    await selectOption('Dark');
+
+    expect(setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+  });
 });
 
 describe('display name', () => {

@@ -1,6 +1,8 @@
 import type { BillingService, StorePlan } from '../../src/shared/ports';
 import { DEV_TOKEN_PREFIX } from './devPurchaseToken';
 
+const MONTHLY_PRICE_EUROS = 9.99;
+
 export const STORE_FAILURES = [
   'cancelled',
   'refused',
@@ -26,7 +28,12 @@ export function createDevBillingService(
     store,
     async getProduct() {
       assertReachable();
-      return { displayPrice: '9,99\u00a0€' };
+      return {
+        displayPrice: MONTHLY_PRICE_EUROS.toLocaleString(undefined, {
+          style: 'currency',
+          currency: 'EUR',
+        }),
+      };
     },
     getPlan: async () => storePlan,
     async purchase(_productId, accountId) {

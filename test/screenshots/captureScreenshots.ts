@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { reportProblems } from '../../scripts/reportProblems';
 import {
   startPreviewEnvironment,
   type PreviewEnvironment,
@@ -76,10 +77,7 @@ async function captureScreenshots(requestedAreas: string[]): Promise<void> {
         const problems = await Promise.all(
           VARIANTS.map(variant => runScene(environment, area, scene, variant)),
         );
-        for (const problem of problems.flat()) {
-          console.error(problem);
-          process.exitCode = 1;
-        }
+        reportProblems(problems.flat());
       }
       console.log(path.join(OUTPUT_DIRECTORY, area));
     }

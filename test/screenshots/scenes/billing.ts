@@ -1,7 +1,7 @@
 import type { StoreFailure } from '../../../dev/billing/devBillingService';
 import type { Scene, SceneContext } from '../scene';
 
-const PURCHASE_BUTTON = /9,99/;
+const PURCHASE_BUTTON = /9[.,]99/;
 
 function simulateStoreFailure(
   { page }: SceneContext,

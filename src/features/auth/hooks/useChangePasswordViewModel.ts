@@ -25,7 +25,10 @@ export function useChangePasswordViewModel() {
   async function savePassword(request: PasswordChangeRequest): Promise<void> {
     await changePassword(api, request);
     releaseGuard();
-    navigation.goBack();
+    // The user may have closed the sheet during the request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     showToast({ message: t('auth.passwordChanged') });
   }
 

@@ -177,13 +177,20 @@ describe('deleting the account', () => {
     return app;
   }
 
-  it('first asks, and says that the subscription continues', async () => {
-    const { api } = await openDeletion();
+  it('says that the subscription continues', async () => {
+    await openDeletion();
 
     await pressButton('Delete account');
+
     expect(
       screen.getByText(/until you cancel it in the store/),
     ).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the confirmation is cancelled', async () => {
+    const { api } = await openDeletion();
+
+    await pressButton('Delete account');
     await pressButton('Cancel');
 
     expect(api.listRequests('DELETE /account')).toEqual([]);

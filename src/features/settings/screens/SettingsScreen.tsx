@@ -3,8 +3,6 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
-  Badge,
   CardList,
   IconTile,
   ListRow,
@@ -19,6 +17,7 @@ import { SubscriptionSettingsRow } from '../../billing';
 import { ReminderSettingsGroup } from '../../reminders';
 import { SyncSettingsRow } from '../../sync';
 import { TemplatesSettingsRow } from '../../templates';
+import { ProfileRow } from '../components/ProfileRow';
 import { useSettingsViewModel } from '../hooks/useSettingsViewModel';
 
 export function SettingsScreen() {
@@ -30,16 +29,10 @@ export function SettingsScreen() {
       <NavigationBar title={t('settings.title')} />
       <ScreenContent>
         <CardList>
-          <ListRow
-            leading={<Avatar name={displayName || email} />}
-            title={displayName || t('settings.addDisplayName')}
-            subtitle={email}
-            trailing={
-              <Badge
-                tone={plan === 'premium' ? 'info' : 'neutral'}
-                label={t(`common.plans.${plan}`)}
-              />
-            }
+          <ProfileRow
+            displayName={displayName}
+            email={email}
+            plan={plan}
             onPress={viewModel.openDisplayName}
           />
           <SubscriptionSettingsRow />

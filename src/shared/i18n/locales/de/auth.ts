@@ -30,7 +30,7 @@ export const auth: typeof source = {
     removePrompt: {
       title: 'Ihre Daten von diesem Gerät entfernen?',
       message:
-        'Nicht synchronisierte Änderungen, der Assistenten-Chat und die Erinnerungen gehen verloren. In Ihrem Konto wird nichts gelöscht.',
+        'Nicht übertragene Änderungen, der Assistenten-Chat und die Erinnerungen gehen verloren. In Ihrem Konto wird nichts gelöscht.',
       confirm: 'Daten entfernen',
     },
   },
@@ -84,9 +84,9 @@ export const auth: typeof source = {
     message:
       'Ihre Daten bleiben in Ihrem Konto. Der Assistenten-Chat und die Erinnerungen werden von diesem Gerät entfernt.',
     unsynced_one:
-      '{{count}} Änderung ist noch nicht synchronisiert und geht verloren.',
+      '{{count}} Änderung ist noch nicht übertragen und geht verloren.',
     unsynced_other:
-      '{{count}} Änderungen sind noch nicht synchronisiert und gehen verloren.',
+      '{{count}} Änderungen sind noch nicht übertragen und gehen verloren.',
     confirmUnsynced: 'Trotzdem abmelden',
   },
 };

@@ -29,9 +29,9 @@ export const billing: typeof source = {
       message: 'Eigene Vorlagen gehören zu Premium.',
     },
     analytics: {
-      feature: 'Analyse',
+      feature: 'Auswertung',
       title: 'Sehen, wo es hakt',
-      message: 'Die vollständige Analyse gehört zu Premium.',
+      message: 'Die vollständige Auswertung gehört zu Premium.',
     },
   },
   values: {

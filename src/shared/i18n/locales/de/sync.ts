@@ -23,15 +23,14 @@ export const sync: typeof source = {
   never: 'Noch nie',
   waiting: 'Offene Änderungen',
   syncNow: 'Jetzt abgleichen',
-  upgrade: 'Zu Premium wechseln',
   notSynced: 'Nicht übertragen',
   retryAll: 'Alle wiederholen',
   pendingCount_one: '{{count}} Änderung offen',
   pendingCount_other: '{{count}} Änderungen offen',
   rejectedCount_one: '{{count}} Änderung wurde nicht übertragen',
   rejectedCount_other: '{{count}} Änderungen wurden nicht übertragen',
-  reviewCount_one: '{{count}} Änderung bitte prüfen',
-  reviewCount_other: '{{count}} Änderungen bitte prüfen',
+  reviewCount_one: 'Bitte prüfen Sie {{count}} Änderung',
+  reviewCount_other: 'Bitte prüfen Sie {{count}} Änderungen',
   unreadableCount_one:
     '{{count}} offene Änderung war auf diesem Gerät beschädigt. Bitte prüfen Sie Ihre letzten Eingaben.',
   unreadableCount_other:

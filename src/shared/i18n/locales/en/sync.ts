@@ -20,7 +20,6 @@ export const sync = {
   never: 'Never',
   waiting: 'Changes waiting',
   syncNow: 'Sync now',
-  upgrade: 'Upgrade to Premium',
   notSynced: 'Not synced',
   retryAll: 'Retry all',
   pendingCount_one: '{{count}} change waiting',

@@ -11,6 +11,9 @@ import { containsFigure } from './listingLines';
 /** An address without a label counts only within this many lines of the title. */
 const MAX_UNLABELLED_LINE_INDEX = 45;
 const MAX_ADVERTISER_NAME_LENGTH = 60;
+// Distances are counted in lines above the ZIP.
+const MAX_LABEL_DISTANCE = 2;
+const MAX_HEADING_DISTANCE = 4;
 
 const DETACHED_ZIP_PATTERN = /(?:^|, ?)\d{4,5}(?: [–—-])?$/;
 const PROPERTY_ADDRESS_LABEL_PATTERN =
@@ -30,6 +33,7 @@ const STREET_FIELD_PATTERN = new RegExp(
   'm',
 );
 const HOUSE_NUMBER_LABEL_PATTERN = /\nHaus(?:nummer|-?nr\.?) ?:?\s(?=\d)/i;
+const ZIP_LABEL_PATTERN = /^(?:PLZ|Postleitzahl)/i;
 const ZIP_FIELD_PATTERN = /^(?:PLZ|Postleitzahl) ?:?\s(\d{4,5})$/im;
 /** Without a colon, "Ort" counts only beside the ZIP's row, since contact forms have that label too. */
 const CITY_FIELD_PATTERN = new RegExp(
@@ -57,17 +61,20 @@ function getLinesUpTo(lines: string[], index: number, count: number): string[] {
   return lines.slice(Math.max(0, index - count), index + 1);
 }
 
+function isInAdvertiserSection(lines: string[], index: number): boolean {
+  // A heading with key facts below it is the name of a tab.
+  const nearestLine = getLinesUpTo(lines, index, MAX_HEADING_DISTANCE)
+    .reverse()
+    .find(
+      line => ADVERTISER_HEADING_PATTERN.test(line) || containsFigure(line),
+    );
+  return ADVERTISER_HEADING_PATTERN.test(nearestLine ?? '');
+}
+
 function isAdvertiserAddress(lines: string[], index: number): boolean {
-  const section = getLinesUpTo(lines, index, 4);
-  // Above key facts, the heading is the name of a tab.
-  const isAdvertiserSection = section.some(
-    (line, lineIndex) =>
-      ADVERTISER_HEADING_PATTERN.test(line) &&
-      !section.slice(lineIndex).some(containsFigure),
-  );
   return (
-    isAdvertiserSection ||
-    getLinesUpTo(lines, index, 2).some(
+    isInAdvertiserSection(lines, index) ||
+    getLinesUpTo(lines, index, MAX_LABEL_DISTANCE).some(
       line =>
         line.length < MAX_ADVERTISER_NAME_LENGTH &&
         ADVERTISER_NAME_PATTERN.test(line),
@@ -82,7 +89,9 @@ function hasLabel(
   index: number,
   labelPattern: RegExp,
 ): boolean {
-  return getLinesUpTo(lines, index, 2).some(line => labelPattern.test(line));
+  return getLinesUpTo(lines, index, MAX_LABEL_DISTANCE).some(line =>
+    labelPattern.test(line),
+  );
 }
 
 function isPropertyAddress(lines: string[], index: number): boolean {
@@ -147,7 +156,9 @@ export function findAddress(
     joinDetachedZips(lines),
     fields.country ?? country,
   );
-  return fields.zip && fields.zip !== block.zip
-    ? fields
-    : mergeListingDrafts(block, fields);
+  if (!fields.zip || fields.zip === block.zip) {
+    return mergeListingDrafts(block, fields);
+  }
+  const zipLabelIndex = lines.findIndex(line => ZIP_LABEL_PATTERN.test(line));
+  return isAdvertiserAddress(lines, zipLabelIndex) ? block : fields;
 }

@@ -21,7 +21,7 @@ import { FigureTable } from './FigureTable';
 import { MaximumPriceCard } from './MaximumPriceCard';
 import { NumberField } from './NumberField';
 
-function FieldRow({
+function InputRow({
   names,
   getFieldProps,
 }: DealFiguresViewModel & { names: InputName[] }) {
@@ -88,16 +88,16 @@ export function DealFiguresPanel({ property, inputs }: DealFiguresPanelProps) {
         />
       )}
       <View className="gap-1.5">
-        <FieldRow {...viewModel} names={['monthlyRent', 'monthlyCosts']} />
+        <InputRow {...viewModel} names={['monthlyRent', 'monthlyCosts']} />
         <Text variant="caption">{t('dealFigures.costsHint')}</Text>
       </View>
-      <FieldRow {...viewModel} names={['offerPrice', 'targetYieldPercent']} />
+      <InputRow {...viewModel} names={['offerPrice', 'targetYieldPercent']} />
       <MaximumPriceCard {...viewModel} />
       <View>
         <SectionHeader title={t('dealFigures.purchaseCosts')} />
         <FigureTable {...viewModel} rows={viewModel.costRows} />
       </View>
-      <FieldRow
+      <InputRow
         {...viewModel}
         names={['transferTaxPercent', 'notaryPercent', 'brokerPercent']}
       />

@@ -51,6 +51,12 @@ describe('address', () => {
       null,
     ],
     ['Reiherweg 2\n04109 Leipzig\nT +49 341 2312500', null, null, null],
+    [
+      '99092 Erfurt\nAnbieter: Kranich GmbH\nPLZ: 04109\nOrt: Leipzig',
+      null,
+      '99092',
+      'Erfurt',
+    ],
     ['Objekt-Nr. 50683 Stadtvilla', null, null, null],
     ['Provision 12000 Euro', null, null, null],
   ])('reads %j', (text, street, zip, city) => {

@@ -92,7 +92,7 @@ export const templates: typeof source = {
     loggingHint: 'Die Nachricht wird im Verlauf notiert.',
     noLoggingHint: 'Ohne Objekt wird nichts notiert.',
     confirmSent: 'Ich habe sie gesendet',
-    logged: 'Nachricht im Verlauf eingetragen',
+    logged: 'Im Verlauf notiert',
   },
   propertyPicker: {
     search: 'Titel oder Adresse suchen',

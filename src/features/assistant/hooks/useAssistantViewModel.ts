@@ -19,7 +19,8 @@ export function useAssistantViewModel() {
   const requestConfirmation = useConfirmation();
   const { runAction } = useAction();
   const { thread, messages, isLoaded, hasSeenConsent } = useChatThread();
-  const { pendingText, failure, submitQuestion } = useQuestionSender(thread);
+  const { pendingText, failure, clearFailure, submitQuestion } =
+    useQuestionSender(thread);
   const hasConsent = aiConsentAt !== null;
 
   useEffect(() => {
@@ -39,6 +40,7 @@ export function useAssistantViewModel() {
       isDestructive: true,
     });
     if (isConfirmed) {
+      clearFailure();
       await thread.clearMessages();
     }
   }

@@ -91,6 +91,7 @@ export function useQuestionSender(thread: ChatThread) {
   return {
     pendingText,
     failure,
+    clearFailure: () => setFailure(undefined),
     submitQuestion: (submission: Submission) =>
       runAction(() => requestAnswer(submission)),
   };

@@ -44,7 +44,7 @@ export const PRICE_LABEL_PATTERN =
   /(?:preis|gebot|wert|\bkp|price|offer|€|\beur)(?: [a-zü]+)?[ :]*$/i;
 
 const REFERENCE_SUBJECT =
-  /(?:objekt|scout|online|anzeigen?|inserats?|angebots?|expos[eé]|listing|\bhaus|steuer|kunden|zähler|rechnungs|vertrags|urkunden|\bur|\breg)/
+  /(?:objekt|scout|online|anzeigen?|inserats?|angebots?|expos[eé]|listing|\bhaus|steuer|kunden|zähler|rechnungs|vertrags|urkunden|\bur|uvz|\breg)/
     .source;
 const REFERENCE_LABEL = joinPatterns(
   `${REFERENCE_SUBJECT}[ .-]{0,2}(?:id|nr|nummer|number)`, // Objekt-Nr., Scout-ID

@@ -101,9 +101,9 @@ export const DEFINITE_END_PATTERN = new RegExp(
     ),
 );
 
-/** Matches what ends a phone number of full length, but could continue a shorter one: 80331, 1995, 14.30. */
+/** Matches what ends a phone number of full length, but could continue a shorter one: 80331, 1080 Wien, 1995, 14.30. */
 export const PROBABLE_END_PATTERN = new RegExp(
-  `^\\D*\\s${joinPatterns(/\d{5}/, YEAR, STANDALONE_FIGURE)}`,
+  `^\\D*\\s${joinPatterns(/\d{5}/, /\d{4} [A-ZÄÖÜ]/, YEAR, STANDALONE_FIGURE)}`,
 );
 
 /** Matches a run that holds only figures. */

@@ -4,13 +4,12 @@ import {
   PRICE_LABEL_PATTERN,
   REFERENCE_LABEL_PATTERN,
 } from './cuePatterns';
+import { getFirstNumber } from './getFirstNumber';
 import { joinPatterns } from './joinPatterns';
 import {
-  DEFINITE_END_PATTERN,
   FIGURE_LIST_PATTERN,
   NUMBER_PATTERN,
   OBFUSCATED_NUMBER_PATTERN,
-  PROBABLE_END_PATTERN,
 } from './numberPatterns';
 
 export const PHONE_MARKER = '[phone]';
@@ -18,9 +17,6 @@ export const PHONE_MARKER = '[phone]';
 const MIN_DIGIT_COUNT = 7;
 const MIN_LOCAL_DIGIT_COUNT = 6;
 const MIN_LABELLED_DIGIT_COUNT = 5;
-// These two exclude the country code and the trunk zero.
-const MIN_COMPLETE_DIGIT_COUNT = 8;
-const FULL_DIGIT_COUNT = 10;
 
 const MAX_CUE_LENGTH = 40;
 const MAX_LINK_LENGTH = 160;
@@ -29,8 +25,6 @@ const MAX_LINK_LENGTH = 160;
 const PREFIX_PATTERN = /(?<!\d\.?)\(?(?:\+|0(?!00))/;
 /** "04229 " in "04229 0171 3920012". */
 const LEADING_ZIP_PATTERN = /^\d{5}\s\D*?(?=\(?0(?:\D*\d){9})/;
-/** "+49", "00490" or "0". */
-const DIALLING_PREFIX_PATTERN = /^(?:(?:\++|00)\d\d)?0?/;
 /** 248750 or 1250000. */
 const ROUND_AMOUNT_PATTERN = /^\d{4}[05]0$|000$/;
 /** 0345/12 or 0815-2231. */
@@ -98,25 +92,6 @@ function hasPhonePhrase(digits: string, precedingText: string): boolean {
     !PRICE_LABEL_PATTERN.test(cue) &&
     !REFERENCE_LABEL_PATTERN.test(cue)
   );
-}
-
-/** Returns the first number in run, which may continue with a ZIP code, a price or a new line. */
-function getFirstNumber(run: string, followingText: string): string {
-  for (const { index } of run.matchAll(/(?<=\d)\D/g)) {
-    const number = run.slice(0, index);
-    const remainder = run.slice(index) + followingText;
-    const digitCount = number
-      .replace(/[^+\d]/g, '')
-      .replace(DIALLING_PREFIX_PATTERN, '').length;
-    if (
-      (digitCount >= MIN_COMPLETE_DIGIT_COUNT &&
-        DEFINITE_END_PATTERN.test(remainder)) ||
-      (digitCount >= FULL_DIGIT_COUNT && PROBABLE_END_PATTERN.test(remainder))
-    ) {
-      return number;
-    }
-  }
-  return run;
 }
 
 export function createPhoneRedactor(knownPhones: string[]) {

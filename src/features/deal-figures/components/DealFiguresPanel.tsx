@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   Banner,
   Card,
+  FieldRow,
   IconTile,
   ListRow,
   SectionHeader,
@@ -26,7 +27,7 @@ function InputRow({
   getFieldProps,
 }: DealFiguresViewModel & { names: InputName[] }) {
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <FieldRow>
       {names.map(name => (
         <NumberField
           key={name}
@@ -34,7 +35,7 @@ function InputRow({
           {...getFieldProps(name)}
         />
       ))}
-    </View>
+    </FieldRow>
   );
 }
 

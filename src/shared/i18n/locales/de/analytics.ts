@@ -18,7 +18,7 @@ export const analytics: typeof source = {
     conversionDescription: 'Von {{stage}} zu {{nextStage}}: {{value}}',
   },
   stalled: {
-    label: 'Stockend',
+    label: 'Stocken',
     title: 'Stockende Objekte',
     largestStage: 'Engpass: {{stage}}',
     unchanged: '{{count}} seit über {{days}} Tagen unverändert',

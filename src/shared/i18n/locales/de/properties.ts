@@ -48,7 +48,7 @@ export const properties: typeof source = {
     condition: 'Zustand',
     location: 'Lage',
     financing: 'Finanzierung',
-    soldElsewhere: 'Anderweitig verkauft',
+    soldElsewhere: 'Bereits verkauft',
     noResponse: 'Keine Antwort',
     other: 'Sonstiges',
   },

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -16,6 +17,7 @@ const LONG_VISIBILITY_MS = 6000;
 const TOP_OFFSET = 8;
 /** Clears the tab bar and a ScreenFooter. */
 const BOTTOM_OFFSET = 84;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastOptions {
   message: string;
@@ -101,11 +103,13 @@ export function ToastHost() {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible ? height : 0,
   );
+  const isMotionReduced = useReducedMotion();
   useEffect(() => clearVisibleToast, []);
   const host = (
     <Toast
       config={TOAST_CONFIG}
       type="themed"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       topOffset={top + TOP_OFFSET}
       bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
     />

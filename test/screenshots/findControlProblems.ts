@@ -14,15 +14,18 @@ export async function findControlProblems(page: Page): Promise<string[]> {
       elements.map(element => ({
         hasRole: element.matches('[role], input, textarea, select'),
         name: (element.ariaLabel ?? element.innerText).trim(),
+        // WCAG exempts a link inside a sentence from the target size.
+        isInline: getComputedStyle(element).display === 'inline',
         width: element.offsetWidth,
         height: element.offsetHeight,
       })),
     );
-  return controls.flatMap(({ hasRole, name, width, height }) =>
+  return controls.flatMap(({ hasRole, name, isInline, width, height }) =>
     [
       !hasRole && 'has no role',
       !name && 'has no name',
-      Math.min(width, height) < MIN_TARGET_SIZE &&
+      !isInline &&
+        Math.min(width, height) < MIN_TARGET_SIZE &&
         `is smaller than ${MIN_TARGET_SIZE} points`,
     ]
       .filter(Boolean)

@@ -6,10 +6,11 @@ import { PLATFORMS, runReactNative } from './runReactNative';
 
 const OUTPUT_DIRECTORY = 'build';
 const URL_VARIABLE_NAMES = ['API_URL', 'TERMS_URL', 'PRIVACY_URL'];
-const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HERMESC_BY_HOST: Record<string, string> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 /** The app makes the same check, but only at launch. */
@@ -29,10 +30,24 @@ function formatFileSize(filePath: string): string {
   return `${(statSync(filePath).size / 1_000_000).toFixed(2)} MB`;
 }
 
+function compileBytecode(bundlePath: string, bytecodePath: string): void {
+  const host = `${process.platform}-${process.arch}`;
+  if (!HERMESC_BY_HOST[host]) {
+    console.warn(
+      `${bytecodePath} is skipped: hermes-compiler has no binary for ${host}`,
+    );
+    return;
+  }
+  execFileSync(
+    `node_modules/hermes-compiler/hermesc/${HERMESC_BY_HOST[host]}`,
+    ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath],
+  );
+  console.log(`${bytecodePath}: ${formatFileSize(bytecodePath)}`);
+}
+
 function buildBundle(platform: string): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.jsbundle`;
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
   runReactNative(
     'bundle',
     `--platform=${platform}`,
@@ -45,13 +60,8 @@ function buildBundle(platform: string): void {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
-  execFileSync(
-    `node_modules/hermes-compiler/hermesc/${HERMESC_BY_HOST[process.platform]}`,
-    ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath],
-  );
-  console.log(
-    `${bundlePath}: ${formatFileSize(bundlePath)} minified, ${formatFileSize(bytecodePath)} as Hermes bytecode`,
-  );
+  console.log(`${bundlePath}: ${formatFileSize(bundlePath)}`);
+  compileBytecode(bundlePath, `${OUTPUT_DIRECTORY}/${platform}.hbc`);
 
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),

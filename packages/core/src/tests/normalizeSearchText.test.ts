@@ -1,5 +1,5 @@
 import {
-  containsSearchTerm,
+  createTermMatcher,
   normalizeSearchText,
   splitSearchTerms,
 } from '../text/normalizeSearchText';
@@ -28,15 +28,15 @@ describe('splitSearchTerms', () => {
   });
 });
 
-describe('containsSearchTerm', () => {
+describe('createTermMatcher', () => {
   it('finds a compound part whose "e" follows a vowel', () => {
-    expect(
-      containsSearchTerm(normalizeSearchText('Altbauetage'), 'etage'),
-    ).toBe(true);
+    expect(createTermMatcher('etage')(normalizeSearchText('Altbauetage'))).toBe(
+      true,
+    );
   });
 
   it('does not drop the leading "e" after a consonant', () => {
-    expect(containsSearchTerm(normalizeSearchText('Montage'), 'etage')).toBe(
+    expect(createTermMatcher('etage')(normalizeSearchText('Montage'))).toBe(
       false,
     );
   });

@@ -24,20 +24,20 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/** Takes the results of normalizeSearchText and splitSearchTerms. */
-export function containsSearchTerm(
-  normalizedText: string,
+/** Takes a result of splitSearchTerms, and returns a test for results of normalizeSearchText. */
+export function createTermMatcher(
   term: string,
-): boolean {
-  if (!term.startsWith('e') || term.length < MIN_COMPOUND_PART_LENGTH) {
-    return normalizedText.includes(term);
+): (normalizedText: string) => boolean {
+  if (!term.startsWith('e')) {
+    return text => text.includes(term);
   }
   // In "Altbauetage", normalization takes the "e" of "etage" for part of an umlaut.
   const suffix = term.slice(1);
-  return (
-    normalizedText.includes(suffix) &&
-    ['e', ...UMLAUT_VOWELS].some(vowel =>
-      normalizedText.includes(vowel + suffix),
-    )
-  );
+  const spellings =
+    term.length < MIN_COMPOUND_PART_LENGTH
+      ? [term]
+      : [term, ...UMLAUT_VOWELS.map(vowel => vowel + suffix)];
+  return text =>
+    text.includes(suffix) &&
+    spellings.some(spelling => text.includes(spelling));
 }

@@ -1,5 +1,5 @@
 import {
-  containsSearchTerm,
+  createTermMatcher,
   memoizeByIdentity,
   normalizeSearchText,
   splitSearchTerms,
@@ -22,8 +22,8 @@ export function searchContacts(
   contacts: readonly Contact[],
   query: string,
 ): readonly Contact[] {
-  const terms = splitSearchTerms(query);
-  if (terms.length === 0) {
+  const matchers = splitSearchTerms(query).map(createTermMatcher);
+  if (matchers.length === 0) {
     return contacts;
   }
   const isPhoneQuery = PHONE_QUERY_PATTERN.test(query);
@@ -31,6 +31,6 @@ export function searchContacts(
   return contacts.filter(
     contact =>
       (isPhoneQuery && getPhoneDigits(contact).includes(digits)) ||
-      terms.every(term => containsSearchTerm(getSearchText(contact), term)),
+      matchers.every(containsTerm => containsTerm(getSearchText(contact))),
   );
 }

@@ -1,5 +1,5 @@
 import {
-  containsSearchTerm,
+  createTermMatcher,
   memoizeByIdentity,
   normalizeSearchText,
   type Contact,
@@ -19,18 +19,18 @@ const getHistoryText = memoizeByIdentity((entries: readonly HistoryEntry[]) =>
   normalizeSearchText(entries.map(entry => entry.text).join(' ')),
 );
 
-/** Lists the normalized texts of each property. The history is by far the longest, so it is last. */
 function buildSearchIndex(store: RecordStore) {
+  function getLinkedContactText(contactId: string): string {
+    const contact = store.getRecord('contact', contactId);
+    return contact ? getContactText(contact) : '';
+  }
   return store.listRecords('property').map(property => ({
     property,
-    texts: [
-      getPropertyText(property),
-      ...property.contactIds.map(contactId => {
-        const contact = store.getRecord('contact', contactId);
-        return contact ? getContactText(contact) : '';
-      }),
-      getHistoryText(store.listChildren('historyEntry', property.id)),
-    ],
+    propertyText: getPropertyText(property),
+    contactText: property.contactIds.map(getLinkedContactText).join(' '),
+    historyText: getHistoryText(
+      store.listChildren('historyEntry', property.id),
+    ),
   }));
 }
 
@@ -45,10 +45,16 @@ export function createPropertySearch(store: RecordStore) {
       return store.listRecords('property');
     }
     index ??= buildSearchIndex(store);
-    return index
-      .filter(({ texts }) =>
-        terms.every(term => texts.some(text => containsSearchTerm(text, term))),
-      )
-      .map(({ property }) => property);
+    let matches = index;
+    for (const term of terms) {
+      const containsTerm = createTermMatcher(term);
+      matches = matches.filter(
+        ({ propertyText, contactText, historyText }) =>
+          containsTerm(propertyText) ||
+          containsTerm(contactText) ||
+          containsTerm(historyText),
+      );
+    }
+    return matches.map(({ property }) => property);
   };
 }

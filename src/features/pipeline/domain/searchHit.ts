@@ -1,5 +1,5 @@
 import {
-  containsSearchTerm,
+  createTermMatcher,
   formatAddress,
   normalizeSearchText,
   sortNewestFirst,
@@ -23,12 +23,13 @@ export type SearchHit = Snippet &
   );
 
 function findSnippet(text: string, term: string): Snippet | undefined {
-  if (!containsSearchTerm(normalizeSearchText(text), term)) {
+  const containsTerm = createTermMatcher(term);
+  if (!containsTerm(normalizeSearchText(text))) {
     return undefined;
   }
   const words = text.trim().split(/\s+/);
   const index = words.findIndex(word =>
-    containsSearchTerm(normalizeSearchText(word), term),
+    containsTerm(normalizeSearchText(word)),
   );
   const startIndex = Math.max(0, index - LEADING_WORD_COUNT);
   return {
@@ -56,7 +57,7 @@ export function findSearchHit(
     `${property.title} ${formatAddress(property)}`,
   );
   const term = terms.find(
-    candidate => !containsSearchTerm(visibleText, candidate),
+    candidate => !createTermMatcher(candidate)(visibleText),
   );
   if (term === undefined) {
     return undefined;

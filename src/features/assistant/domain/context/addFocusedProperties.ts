@@ -1,6 +1,6 @@
 import {
   compareTimestamps,
-  containsSearchTerm,
+  createTermMatcher,
   normalizeSearchText,
   sortNewestFirst,
   type ContextProperty,
@@ -43,7 +43,7 @@ function selectKeyEntries(entries: HistoryEntry[], terms: string[]) {
     .map(entry => {
       const text = terms.length > 0 ? normalizeSearchText(entry.text) : '';
       const matchCount = terms.filter(term =>
-        containsSearchTerm(text, term),
+        createTermMatcher(term)(text),
       ).length;
       return { entry, matchCount };
     })

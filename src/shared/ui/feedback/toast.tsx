@@ -25,27 +25,33 @@ interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
-let visibleToast: ToastOptions | undefined;
+interface VisibleToast {
+  options: ToastOptions;
+  expiryMs: number;
+}
+
+let visibleToast: VisibleToast | undefined;
 let openSheetCount = 0;
 
 function clearVisibleToast(): void {
   visibleToast = undefined;
 }
 
-function presentToast(options: ToastOptions): void {
-  visibleToast = options;
+function presentToast(toast: VisibleToast): void {
+  visibleToast = toast;
   Toast.show({
     type: 'themed',
-    props: options,
+    props: toast.options,
     position: openSheetCount > 0 ? 'top' : 'bottom',
-    visibilityTime:
-      options.action || options.isError ? LONG_VISIBILITY_MS : VISIBILITY_MS,
+    visibilityTime: Math.max(0, toast.expiryMs - Date.now()),
     onHide: clearVisibleToast,
   });
 }
 
 export function showToast(options: ToastOptions): void {
-  presentToast(options);
+  const durationMs =
+    options.action || options.isError ? LONG_VISIBILITY_MS : VISIBILITY_MS;
+  presentToast({ options, expiryMs: Date.now() + durationMs });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 

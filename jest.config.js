@@ -17,11 +17,16 @@ const ESM_PACKAGES = [
 function createProject(displayName, platform, options) {
   return {
     displayName,
+    // Projects with one id share the directory of the transform cache.
+    id: 'giebel',
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',
+    moduleNameMapper: {
+      '^lucide-react-native/icons/': '<rootDir>/test/app/iconMock.js',
+    },
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/app/babelTransformer.js' },
     transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setUpJest.js'],
@@ -38,13 +43,17 @@ const acceptanceOptions = {
 module.exports = {
   // The first test of a file also compiles the app.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     createProject('ios', 'ios', {
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     }),
-    // Rules do not depend on the platform, so only screens and adapters run twice.
+    // Only adapters, and screens with a picker or a sign-in button, depend on the platform.
     createProject('android', 'android', {
-      testMatch: ['<rootDir>/src/**/*.{test.tsx,adapter.test.ts}'],
+      testMatch: [
+        '<rootDir>/src/**/*.adapter.test.{ts,tsx}',
+        '<rootDir>/src/features/{auth,properties,spreadsheet}/**/*.test.tsx',
+      ],
     }),
     createProject('acceptance-ios', 'ios', acceptanceOptions),
     createProject('acceptance-android', 'android', acceptanceOptions),

@@ -27,3 +27,15 @@ beforeEach(() => {
 afterEach(() => {
   expect(consoleMessages.splice(0)).toEqual([]);
 });
+
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
+// Each export of react-native is a getter that calls require, which is slow under Jest.
+jest.mock('react-native', () => {
+  const actualExports = jest.requireActual('react-native');
+  const cachedExports = {};
+  return new Proxy(actualExports, {
+    get: (_, name) => (cachedExports[name] ??= actualExports[name]),
+  });
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import type { TextColor } from '../theme/tokens';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'foreground',
@@ -23,4 +24,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -58,7 +58,7 @@ export async function openDevDatabase(): Promise<Database> {
   return connectAndMigrate(DEV_DATABASE_URL);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   database: Database;
   databaseUrl: string;
   dropDatabase(): Promise<void>;

@@ -9,7 +9,7 @@ import {
   type Mutation,
 } from '@giebel/core';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** For example "POST /sync". */
   route: string;
   body: unknown;

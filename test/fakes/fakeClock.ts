@@ -3,7 +3,7 @@ import type { Clock } from '@giebel/core';
 /** Friday, 10:00 in Berlin. */
 export const TEST_NOW = '2027-01-08T09:00:00.000Z';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setTime(timestamp: string): void;
   advanceTime(durationMs: number): void;
 }

@@ -10,7 +10,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 /** A task exceeded its timeout or the heap limit, and its thread was terminated. */
 export class WorkerLimitError extends Error {}
 
-export interface WorkerPool<Input, Output> {
+interface WorkerPool<Input, Output> {
   /** timeoutMs includes the time in the queue. A full queue rejects with service_unavailable. */
   runTask(input: Input, timeoutMs: number): Promise<Output>;
   close(): Promise<void>;

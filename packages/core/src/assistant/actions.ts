@@ -30,7 +30,7 @@ export const ACTION_ARGUMENT_SCHEMAS = {
     dueAt: taskFieldsSchema.shape.dueAt,
   }),
 };
-export type ActionOperation = keyof typeof ACTION_ARGUMENT_SCHEMAS;
+type ActionOperation = keyof typeof ACTION_ARGUMENT_SCHEMAS;
 
 function createActionSchema<Operation extends ActionOperation>(op: Operation) {
   return z.object({ op: z.literal(op), args: ACTION_ARGUMENT_SCHEMAS[op] });

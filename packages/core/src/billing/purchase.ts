@@ -27,4 +27,3 @@ export const subscriptionResponseSchema = z.object({
     })
     .nullable(),
 });
-export type SubscriptionResponse = z.infer<typeof subscriptionResponseSchema>;

@@ -9,9 +9,9 @@ import {
 } from './fields';
 
 export const MAX_MESSAGE_LENGTH = 10_000;
-export const HISTORY_DIRECTIONS = ['out', 'in'] as const;
+const HISTORY_DIRECTIONS = ['out', 'in'] as const;
 export const HISTORY_CHANNELS = ['email', 'phone', 'message', 'other'] as const;
-export const HISTORY_AUTHORS = ['user', 'auto', 'assistant'] as const;
+const HISTORY_AUTHORS = ['user', 'auto', 'assistant'] as const;
 
 export const historyEntryFieldsSchema = z.object({
   propertyId: idSchema,

@@ -52,7 +52,7 @@ export interface FieldCandidate {
   rank: number;
 }
 
-export interface ParsedHeader {
+interface ParsedHeader {
   candidates: FieldCandidate[];
   /** 1,000 for "Kaufpreis in T€". */
   multiplier: number;

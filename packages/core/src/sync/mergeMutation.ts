@@ -12,7 +12,7 @@ export interface VersionedRecord {
   fieldTimestamps: FieldTimestamps | null;
 }
 
-export interface MergeResult extends VersionedRecord {
+interface MergeResult extends VersionedRecord {
   /** Property notes that lost a conflict and that the winning notes do not contain. */
   overwrittenNotes: string | null;
 }

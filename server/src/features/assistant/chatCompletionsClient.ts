@@ -9,7 +9,7 @@ import { parseCompletion } from './parseCompletion';
 
 const MAX_REPLY_TOKEN_COUNT = 4000;
 
-export interface ChatCompletionsOptions {
+interface ChatCompletionsOptions {
   providerName: string;
   baseUrl: string;
   apiKey?: string;

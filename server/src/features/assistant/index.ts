@@ -1,5 +1,4 @@
 export {
-  ModelError,
   type AssistantClient,
   type AssistantPorts,
   type ModelReply,

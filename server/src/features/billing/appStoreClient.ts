@@ -21,7 +21,7 @@ type SignedEnvironment = (typeof ENVIRONMENTS)[number];
 const notificationSchema = z.object({ signedPayload: z.string() });
 const subscriptionIdSchema = z.tuple([z.enum(ENVIRONMENTS), z.string()]);
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   appAppleId: number;
   issuerId: string;
   keyId: string;

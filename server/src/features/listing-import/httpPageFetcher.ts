@@ -18,7 +18,7 @@ const REQUEST_HEADERS = {
   'user-agent': 'Giebel/1.0 (listing import requested by a user)',
 };
 
-export class PageFetchError extends Error {}
+class PageFetchError extends Error {}
 
 async function readHtml(response: Response): Promise<PageSource> {
   if (!response.ok) {

@@ -15,7 +15,7 @@ import type { ChatMessage } from '../domain/chatMessage';
 import { getRemainingRequestCount } from '../domain/quota';
 import type { ChatThread } from '../infrastructure/ChatThread';
 
-export interface Submission {
+interface Submission {
   text: string;
   revisedMessage?: ChatMessage;
   /** Clears the field that text was typed in. After a failure, the text stays there. */

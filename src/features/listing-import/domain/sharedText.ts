@@ -9,7 +9,7 @@ const URL_PARAMETER_PATTERN = /(?:^|&)url=(https?:\/\/.*|[^&]*)/is;
 /** A share sheet adds a sentence or two to a link. A longer text is a listing or an e-mail. */
 const MAX_SHARED_SENTENCE_LENGTH = 400;
 
-export type SharedContent = { url: string } | { text: string };
+type SharedContent = { url: string } | { text: string };
 
 /** In an e-mail, a link outside the known portals is usually the agency's home page. */
 export function extractPortalListingUrl(text: string): string | null {

@@ -12,7 +12,7 @@ import { getDayBounds } from '../../tasks';
 
 export type SortKey = Preferences['pipelineSortKey'];
 
-export interface PipelineSection {
+interface PipelineSection {
   key: PropertyStatus;
   data: Property[];
   totalPrice: number;

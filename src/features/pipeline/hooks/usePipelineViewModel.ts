@@ -23,7 +23,7 @@ import { useHasSynced } from '../../sync';
 import { createPropertySearch } from '../domain/search';
 import { selectPipelineSections, sumPrices } from '../domain/sections';
 
-export type PipelineScope = 'active' | 'archive';
+type PipelineScope = 'active' | 'archive';
 type EmptyReason = 'firstSync' | 'noResults' | 'emptyArchive' | 'empty';
 
 const CHIP_STATUSES = { active: ACTIVE_STATUSES, archive: ARCHIVED_STATUSES };

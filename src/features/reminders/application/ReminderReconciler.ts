@@ -20,7 +20,7 @@ import type { ReminderText } from '../domain/reminderText';
 const MIN_LEAD_MS = 1000;
 const MAX_INEXACT_DELAY_MS = moment.duration(1, 'hour').asMilliseconds();
 
-export interface ReconcilerDependencies {
+interface ReconcilerDependencies {
   store: RecordStore;
   clock: Clock;
   notifier: Notifier;

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 export const DUE_PRESETS = ['tomorrow', 'inThreeDays', 'nextWeek'] as const;
-export type DuePreset = (typeof DUE_PRESETS)[number];
+type DuePreset = (typeof DUE_PRESETS)[number];
 
 const DAY_OFFSETS: Record<DuePreset, number> = {
   tomorrow: 1,

@@ -1,10 +1,10 @@
 import type { OpenTask } from '@giebel/core';
 import moment from 'moment';
 
-export type DueState = 'overdue' | 'today' | 'later';
+type DueState = 'overdue' | 'today' | 'later';
 
 /** Timestamps in the stored form, so classifying a task only compares strings. */
-export interface DayBounds {
+interface DayBounds {
   startOfDay: string;
   now: string;
   endOfDay: string;

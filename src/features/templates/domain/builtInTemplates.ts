@@ -5,7 +5,7 @@ import { ENGLISH_TEMPLATES } from './builtInTemplates.en';
 
 export type TemplatePurpose = keyof typeof ENGLISH_TEMPLATES;
 
-export interface BuiltInTemplate extends Template {
+interface BuiltInTemplate extends Template {
   language: Language;
   purpose: TemplatePurpose;
   subject: string;

@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@giebel/core';
 import { joinSegments, type MessageSegment } from './placeholders';
 
-export type TextProblem = 'empty' | 'tooLong' | 'unresolved';
+type TextProblem = 'empty' | 'tooLong' | 'unresolved';
 
 /** Returns what blocks sending on every channel. A longer text would not fit into the history. */
 export function findTextProblem(

@@ -28,7 +28,7 @@ export type ChildEntityName = 'task' | 'historyEntry';
 /** 'local' means that there is something new to push. */
 type ChangeOrigin = 'local' | 'sync';
 
-export interface OutboxSummary {
+interface OutboxSummary {
   pendingCount: number;
   rejectedEntries: OutboxEntry[];
 }

@@ -24,7 +24,7 @@ const INEXACT_MATCH_WEIGHT = 0.5;
 /** Relative to the best score. */
 const MIN_SCORE_RATIO = 0.7;
 
-export interface PropertyMatches {
+interface PropertyMatches {
   /** The properties that fit the question best, the best first. */
   best: Property[];
   /** The others that a rare word of the question fits, as the second in "Compare A with B". */

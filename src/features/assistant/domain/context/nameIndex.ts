@@ -13,7 +13,7 @@ const INFLECTION_PATTERN = /(?:er|en|es|s|e|r)$/;
 const WORD_SEPARATOR_PATTERN =
   /str(?:asse|eet)?\b|[\t-\r\u00a0!-/:-@[-`{-~\u2000-\u202f]/g;
 
-export interface NamedProperty {
+interface NamedProperty {
   property: Property;
   /** Its title, address and contacts, as returned by normalizeName. */
   names: string;

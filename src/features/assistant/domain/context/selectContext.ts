@@ -33,7 +33,7 @@ const BUDGET_SHARES = {
   otherTemplates: 1,
 };
 
-export interface ContextQuery {
+interface ContextQuery {
   question: string;
   now: Date;
   /** The properties that the previous answer was about. */

@@ -29,7 +29,7 @@ const NON_NAME_PATTERN =
   /^(ja|nein|yes|no|x|true|false|wahr|falsch|ohne( makler)?|keiner?|provisionsfrei|telefon(isch)?|(per )?(e-?)?mail|(\d\d?[./]\d\d?[./]\d{0,4}|\d{4}-\d\d-\d\d)( \d\d?:[\d:]+)?|[\d.,]+ ?%.*)$/i;
 
 /** The columns that describe one contact. */
-export interface ContactGroup {
+interface ContactGroup {
   type?: ContactType;
   nameColumn?: Column;
   detailColumns: Column[];

@@ -28,7 +28,7 @@ export function createRecord({
   fields,
   updatedAt,
 }: CreateMutation): SyncedRecord {
-  const record = { ...fields, id: recordId, updatedAt } as SyncedRecord;
+  const record = { id: recordId, updatedAt, ...fields } as SyncedRecord;
   if (!('statusHistory' in record)) {
     return record;
   }

@@ -24,9 +24,9 @@ export async function saveStates(
       } else {
         revision += 1;
         rows.push({
-          ...version.record,
-          fieldTimestamps: version.fieldTimestamps,
           revision,
+          fieldTimestamps: version.fieldTimestamps,
+          ...version.record,
         });
       }
     }

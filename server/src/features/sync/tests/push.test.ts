@@ -54,6 +54,15 @@ describe('POST /sync', () => {
     expect((await user.pullRecord(property.id)).statusHistory).toHaveLength(2);
   });
 
+  it('ignores a repeated create', async () => {
+    const user = await registerUserWithRecords();
+    const { cursor } = await user.pullPage();
+
+    await user.pushMutations([buildCreateMutation('property', property)]);
+
+    expect((await user.pullPage(cursor)).changes).toEqual([]);
+  });
+
   it('applies the mutations after an invalid one', async () => {
     const user = await registerUserWithRecords();
 

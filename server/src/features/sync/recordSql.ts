@@ -1,4 +1,4 @@
-import type { EntityName } from '@giebel/core';
+import { createPerEntity, type EntityName } from '@giebel/core';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -23,20 +23,20 @@ export const RECORD_TABLES = {
 const SERVER_ONLY_FIELDS = ['userId', 'revision', 'fieldTimestamps'];
 const ISO_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
-function listColumns(entity: EntityName) {
-  return Object.entries<PgColumn>(getTableColumns(RECORD_TABLES[entity])).map(
+const COLUMNS_BY_ENTITY = createPerEntity(entity =>
+  Object.entries<PgColumn>(getTableColumns(RECORD_TABLES[entity])).map(
     ([field, column]) => ({
       field,
       name: toSnakeCase(field),
       type: column.getSQLType(),
       isGenerated: column.generated !== undefined,
     }),
-  );
-}
+  ),
+);
 
 /** Returns an expression for the current row of entity's table as JSON in the API's form. */
 export function buildRecordJson(entity: EntityName): SQL {
-  const selectList = listColumns(entity)
+  const selectList = COLUMNS_BY_ENTITY[entity]
     .filter(({ field }) => !SERVER_ONLY_FIELDS.includes(field))
     .map(({ field, name, type }) =>
       type.startsWith('timestamp')
@@ -54,7 +54,7 @@ export function buildUpsert(
   userId: string,
   rows: object[],
 ): SQL {
-  const columns = listColumns(entity).filter(
+  const columns = COLUMNS_BY_ENTITY[entity].filter(
     ({ field, isGenerated }) => field !== 'userId' && !isGenerated,
   );
   const names = sql.raw(columns.map(({ name }) => name).join());

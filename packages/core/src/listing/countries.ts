@@ -1,7 +1,7 @@
-/** Alpha-3 codes, names and top-level domains, by ISO 3166-1 alpha-2 code. */
+/** Other codes, names and top-level domains, by ISO 3166-1 alpha-2 code. */
 const COUNTRY_ALIASES = {
-  DE: ['deu', 'deutschland', 'germany'],
-  AT: ['aut', 'österreich', 'austria'],
+  DE: ['deu', 'd', 'brd', 'deutschland', 'germany'],
+  AT: ['aut', 'a', 'oesterreich', 'österreich', 'austria'],
   CH: ['che', 'schweiz', 'switzerland'],
   BE: ['bel', 'belgien', 'belgium'],
   CZ: ['cze', 'tschechien', 'czechia'],

@@ -9,7 +9,7 @@ import {
   useAppNavigation,
   useCloseWhenMissing,
 } from '../../../shared/navigation';
-import { showToast, useAction, useConfirmation } from '../../../shared/ui';
+import { showToast, useDeletionPrompt } from '../../../shared/ui';
 import { deleteProperty } from '../../properties';
 
 export function usePropertyActionsViewModel(propertyId: string) {
@@ -18,22 +18,15 @@ export function usePropertyActionsViewModel(propertyId: string) {
   const session = useUserSession();
   const { clipboard } = useServices();
   const property = useRecord('property', propertyId);
-  const { runAction } = useAction();
-  const requestConfirmation = useConfirmation();
   useCloseWhenMissing(!property);
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('propertyDetail.deletePrompt.title'),
-      message: t('propertyDetail.deletePrompt.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const requestDeletion = useDeletionPrompt({
+    title: t('propertyDetail.deletePrompt.title'),
+    message: t('propertyDetail.deletePrompt.message'),
+    async onConfirm() {
       await deleteProperty(session, propertyId);
       showToast({ message: t('propertyDetail.deleted') });
-    }
-  }
+    },
+  });
 
   return (
     property && {
@@ -44,7 +37,7 @@ export function usePropertyActionsViewModel(propertyId: string) {
         navigation.goBack();
         showToast({ message: t('propertyDetail.addressCopied') });
       },
-      requestDeletion: () => runAction(confirmDeletion),
+      requestDeletion,
     }
   );
 }

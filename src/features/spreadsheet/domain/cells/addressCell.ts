@@ -1,4 +1,8 @@
-import { normalizeSearchText, type FederalState } from '@giebel/core';
+import {
+  findCountryCode,
+  normalizeSearchText,
+  type FederalState,
+} from '@giebel/core';
 import type { CellResult } from './cellResult';
 
 export interface Address {
@@ -10,12 +14,6 @@ export interface Address {
 const ZIP_PATTERN = /\b(?:DE?-)?(\d{5})\b/;
 const STREET_PATTERN =
   /\d|^(am|an|auf|im|in|zu[mr]|unter|hinter) |(str\.?|stra(ß|ss)e|weg|allee|platz|gasse|\bring|damm|ufer|chaussee)$/i;
-
-const COUNTRY_NAMES = {
-  DE: 'Deutschland, Germany, D, DEU, BRD',
-  AT: 'Österreich, Austria, A, AUT',
-  CH: 'Schweiz, Switzerland, CHE',
-};
 
 const FEDERAL_STATE_NAMES: Record<FederalState, string> = {
   BW: 'Baden-Württemberg, BaWü',
@@ -50,13 +48,12 @@ function indexCodesByName<Code extends string>(names: Record<Code, string>) {
   );
 }
 
-const COUNTRY_BY_NAME = indexCodesByName(COUNTRY_NAMES);
 const FEDERAL_STATE_BY_NAME = indexCodesByName(FEDERAL_STATE_NAMES);
 
 export function parseCountryCell(text: string): CellResult<string> {
   const value = /^[a-z]{2}$/i.test(text)
     ? text.toUpperCase()
-    : COUNTRY_BY_NAME.get(getNameKey(text));
+    : findCountryCode(text);
   return value ? { value } : { error: 'unknownValue' };
 }
 

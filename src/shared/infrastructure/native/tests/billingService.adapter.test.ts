@@ -1,15 +1,12 @@
 import { Platform } from 'react-native';
-import { createNativeBillingService } from '../../../shared/infrastructure/native/billingService';
-import NativeStoreBilling from '../../../shared/infrastructure/native/specs/NativeStoreBilling';
+import { createNativeBillingService } from '../billingService';
+import NativeStoreBilling from '../specs/NativeStoreBilling';
 
-jest.mock(
-  '../../../shared/infrastructure/native/specs/NativeStoreBilling',
-  () => ({
-    getPurchaseToken: jest.fn(),
-    purchaseProduct: jest.fn(),
-    syncPurchases: jest.fn(),
-  }),
-);
+jest.mock('../specs/NativeStoreBilling', () => ({
+  getPurchaseToken: jest.fn(),
+  purchaseProduct: jest.fn(),
+  syncPurchases: jest.fn(),
+}));
 
 const nativeModule = jest.mocked(NativeStoreBilling);
 const billingService = createNativeBillingService();

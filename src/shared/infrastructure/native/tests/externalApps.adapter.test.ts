@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Linking, Platform, Share } from 'react-native';
-import { createNativeExternalApps } from '../native/externalApps';
+import { createNativeExternalApps } from '../externalApps';
 
 const PHONE_NUMBER = '+491713920012';
 const CONTENT = { subject: 'Offer', body: 'Hello' };

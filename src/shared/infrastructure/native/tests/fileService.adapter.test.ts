@@ -1,6 +1,6 @@
 import { pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { createNativeFileService } from '../../../shared/infrastructure/native/fileService';
+import { createNativeFileService } from '../fileService';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({

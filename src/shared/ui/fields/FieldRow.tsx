@@ -25,6 +25,7 @@ export function FieldRow({ children }: PropsWithChildren) {
     [],
   );
   const errors = Object.entries(errorsByLabel).filter(([, error]) => error);
+  const [firstLabel] = Object.keys(errorsByLabel);
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
@@ -39,7 +40,7 @@ export function FieldRow({ children }: PropsWithChildren) {
       {errors.map(([label, error]) => (
         <FieldMessage
           key={label}
-          error={errors.length > 1 ? `${label}: ${error}` : error}
+          error={label === firstLabel ? error : `${label}: ${error}`}
         />
       ))}
     </View>

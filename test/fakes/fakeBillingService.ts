@@ -15,7 +15,7 @@ export function createFakeBillingService() {
   let status: PurchaseResult['status'] = 'purchased';
   let isReachable = true;
 
-  async function respond<Result>(result: Result): Promise<Result> {
+  async function resolveResult<Result>(result: Result): Promise<Result> {
     if (!isReachable) {
       throw new Error('The fake store is unreachable');
     }
@@ -24,16 +24,16 @@ export function createFakeBillingService() {
 
   const billingService: BillingService = {
     store: PROOF.store,
-    getProduct: () => respond({ displayPrice: '€9.99' }),
-    getPlan: () => respond(storePlan),
-    restore: () => respond(storePlan),
+    getProduct: () => resolveResult({ displayPrice: '€9.99' }),
+    getPlan: () => resolveResult(storePlan),
+    restore: () => resolveResult(storePlan),
     purchase(productId, accountId) {
       purchaseRequests.push({ productId, accountId });
       if (status !== 'purchased') {
-        return respond({ status });
+        return resolveResult({ status });
       }
       storePlan = { plan: 'premium', proof: PROOF };
-      return respond({ status, proof: PROOF });
+      return resolveResult({ status, proof: PROOF });
     },
     finishPurchases: async productId => void finishedProductIds.push(productId),
     subscribeToPurchases(listener) {

@@ -9,7 +9,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const { t, captureScreen, selectTab, fillField, pressButton } = context;
       await openDemoProperty(context);
-      await pressButton(new RegExp(t('tasks.kinds.followup')));
+      await pressButton(/^(Send financing|Finanzierungsbestätigung)/);
       await captureScreen('edit-overdue');
       await fillField(t('tasks.note'), LONG_NOTE);
       await pressButton(t('common.save'));

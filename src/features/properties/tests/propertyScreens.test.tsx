@@ -44,7 +44,9 @@ describe('the form', () => {
     await pressButton('Save property');
     expect(screen.getByText('Please fill this in')).toBeOnTheScreen();
     expect(screen.getByText('A German ZIP has 5 digits')).toBeOnTheScreen();
-    expect(screen.getByText(/^Thousands or decimals/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Living area: Thousands or decimals/),
+    ).toBeOnTheScreen();
   });
 
   test('keeps typed input when the user declines to discard it', async () => {

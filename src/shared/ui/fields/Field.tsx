@@ -21,7 +21,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>) {
   const reportErrorToRow = useContext(FieldRowContext);
   useLayoutEffect(() => {
-    if (reportErrorToRow && error) {
+    if (reportErrorToRow) {
       reportErrorToRow(label, error);
       return () => reportErrorToRow(label, undefined);
     }

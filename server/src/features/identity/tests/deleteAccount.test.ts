@@ -7,6 +7,7 @@ import {
   buildProperty,
   buildTask,
   buildTemplate,
+  buildUpdateMutation,
 } from '../../../../../test/factories';
 import { registerTestUser } from '../../../../../test/server/registerTestUser';
 import { aiUsage } from '../../../db/schema/aiUsage';
@@ -68,6 +69,7 @@ async function createUsersWithData() {
       historyEntry: [buildHistoryEntry({ propertyId: property.id })],
       template: [buildTemplate()],
     }),
+    buildUpdateMutation('property', property.id, { price: 1 }),
     buildDeleteMutation('contact', deletedContact.id),
   ]);
   await testServer.database

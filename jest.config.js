@@ -44,6 +44,8 @@ module.exports = {
   // The first test of a file also compiles the app.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  // Jest retains part of each file's module graph, so a worker's heap would grow to gigabytes.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', 'ios', {
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
